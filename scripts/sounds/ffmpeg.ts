@@ -1,0 +1,141 @@
+import { spawnSync } from 'node:child_process';
+
+import {
+  mapChannels,
+  readSample,
+  SAMPLE_RATE,
+  sliceLoop,
+  type Signal,
+  type Stereo,
+} from './dsp/signal';
+
+export const AAC_FRAME_SAMPLES = 1024;
+
+const AAC_BIT_RATE = '128k';
+const ENCODER_CONTEXT_SAMPLES = 16 * AAC_FRAME_SAMPLES;
+const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
+const REPRODUCIBLE_OUTPUT_ARGUMENTS = ['-fflags', '+bitexact', '-flags:a', '+bitexact', '-y'];
+
+export type Loudness = { integratedLufs: number; rangeLu: number; truePeakDecibels: number };
+
+function runTool(
+  tool: 'ffmpeg' | 'ffprobe',
+  toolArguments: string[],
+  input?: Signal,
+): { stdout: Buffer; stderr: Buffer } {
+  const result = spawnSync(tool, ['-hide_banner', ...toolArguments], {
+    input,
+    maxBuffer: MAX_OUTPUT_BYTES,
+  });
+  if (result.error) {
+    throw new Error(`Cannot run ${tool}; check that it is on PATH.`, { cause: result.error });
+  }
+  if (result.status !== 0) {
+    throw new Error(`${tool} exited with status ${result.status}:\n${result.stderr.toString()}`);
+  }
+  return result;
+}
+
+function getPcmArguments(channelCount: number): string[] {
+  return ['-f', 'f32le', '-ar', `${SAMPLE_RATE}`, '-ac', `${channelCount}`];
+}
+
+function interleaveChannels([left, right]: Stereo): Signal {
+  return new Float32Array(left.length * 2).map((_, index) =>
+    readSample(index % 2 === 0 ? left : right, index >> 1),
+  );
+}
+
+export function writeWav(signal: Signal, path: string): void {
+  runTool(
+    'ffmpeg',
+    [...getPcmArguments(1), '-i', '-', '-c:a', 'pcm_s16le', ...REPRODUCIBLE_OUTPUT_ARGUMENTS, path],
+    signal,
+  );
+}
+
+/**
+ * AAC frames overlap, so an encoder that sees silence around the loop distorts both ends. The loop
+ * is encoded with its own end before it and its own start after it. Those packets are then dropped,
+ * except for one priming packet, whose negative timestamp becomes the MP4 edit list.
+ */
+export function writeAacLoop(loop: Stereo, path: string): void {
+  const sampleCount = loop[0].length;
+  if (sampleCount % AAC_FRAME_SAMPLES !== 0) {
+    throw new Error(
+      `Loop length ${sampleCount} is not a multiple of ${AAC_FRAME_SAMPLES} samples.`,
+    );
+  }
+  const extendedLoop = mapChannels(loop, (channel) =>
+    sliceLoop(channel, -ENCODER_CONTEXT_SAMPLES, sampleCount + 2 * ENCODER_CONTEXT_SAMPLES),
+  );
+  runTool(
+    'ffmpeg',
+    [
+      ...[...getPcmArguments(2), '-i', '-'],
+      ...['-af', `asetpts=N-${ENCODER_CONTEXT_SAMPLES}`],
+      // Noise substitution would replace quiet bands with decoder-dependent noise.
+      ...['-c:a', 'aac', '-b:a', AAC_BIT_RATE, '-aac_pns', '0'],
+      ...[
+        '-bsf:a',
+        `noise=amount=0:drop=lt(pts\\,-${AAC_FRAME_SAMPLES})+gte(pts\\,${sampleCount})`,
+      ],
+      // A timescale equal to the sample rate keeps the edit list sample-accurate.
+      ...['-movie_timescale', `${SAMPLE_RATE}`, '-movflags', '+faststart'],
+      ...[...REPRODUCIBLE_OUTPUT_ARGUMENTS, path],
+    ],
+    interleaveChannels(extendedLoop),
+  );
+}
+
+export function decodeStereo(path: string): Stereo {
+  const { stdout } = runTool('ffmpeg', ['-i', path, ...getPcmArguments(2), '-']);
+  const samples = new Float32Array(new Uint8Array(stdout).buffer);
+  const channel = new Float32Array(samples.length / 2);
+  return [
+    channel.map((_, index) => readSample(samples, 2 * index)),
+    channel.map((_, index) => readSample(samples, 2 * index + 1)),
+  ];
+}
+
+/** Returns "codec,sampleRate,channelCount,primingSamples", such as "aac,48000,2,1024". */
+export function probeFormat(path: string): string {
+  const { stdout } = runTool('ffprobe', [
+    ...['-read_intervals', '%+#1', '-of', 'default=noprint_wrappers=1'],
+    ...['-show_entries', 'stream=codec_name,sample_rate,channels:packet_side_data=skip_samples'],
+    path,
+  ]);
+  return ['codec_name', 'sample_rate', 'channels', 'skip_samples']
+    .map((field) => new RegExp(`^${field}=(.+)$`, 'm').exec(stdout.toString())?.[1])
+    .join(',');
+}
+
+function parseSummaryValue(log: string, label: string): number {
+  const value = new RegExp(`^\\s+${label}:\\s+(-?[\\d.]+)`, 'm').exec(log)?.[1];
+  if (value === undefined) throw new Error(`No "${label}" value in the ebur128 summary:\n${log}`);
+  return Number(value);
+}
+
+/** Measures per EBU R 128. */
+export function measureLoudness(stereo: Stereo): Loudness {
+  const { stderr } = runTool(
+    'ffmpeg',
+    [
+      ...getPcmArguments(2),
+      '-i',
+      '-',
+      '-af',
+      'ebur128=peak=true:framelog=verbose',
+      '-f',
+      'null',
+      '-',
+    ],
+    interleaveChannels(stereo),
+  );
+  const log = stderr.toString();
+  return {
+    integratedLufs: parseSummaryValue(log, 'I'),
+    rangeLu: parseSummaryValue(log, 'LRA'),
+    truePeakDecibels: parseSummaryValue(log, 'Peak'),
+  };
+}

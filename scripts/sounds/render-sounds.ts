@@ -1,0 +1,4 @@
+import { writeWav } from './ffmpeg';
+import { renderChime } from './tracks/chime';
+
+writeWav(renderChime(), 'assets/sounds/chime.wav');
