@@ -98,22 +98,30 @@ export function decodeStereo(path: string): Stereo {
   ];
 }
 
-/** Returns "codec,sampleRate,channelCount,primingSamples", such as "aac,48000,2,1024". */
-export function probeFormat(path: string): string {
-  const { stdout } = runTool('ffprobe', [
-    ...['-read_intervals', '%+#1', '-of', 'default=noprint_wrappers=1'],
-    ...['-show_entries', 'stream=codec_name,sample_rate,channels:packet_side_data=skip_samples'],
-    path,
-  ]);
-  return ['codec_name', 'sample_rate', 'channels', 'skip_samples']
-    .map((field) => new RegExp(`^${field}=(.+)$`, 'm').exec(stdout.toString())?.[1])
-    .join(',');
+function parseNumber(output: string, label: string): number {
+  const value = new RegExp(`^\\s*${label}\\s*(-?[\\d.]+)`, 'm').exec(output)?.[1];
+  if (value === undefined) throw new Error(`No number after "${label}" in the output:\n${output}`);
+  return Number(value);
 }
 
-function parseSummaryValue(log: string, label: string): number {
-  const value = new RegExp(`^\\s+${label}:\\s+(-?[\\d.]+)`, 'm').exec(log)?.[1];
-  if (value === undefined) throw new Error(`No "${label}" value in the ebur128 summary:\n${log}`);
-  return Number(value);
+/** Reads what the container declares; `sampleCount` excludes the priming samples. */
+export function probeAudio(path: string): {
+  channelCount: number;
+  sampleCount: number;
+  primingSampleCount: number;
+} {
+  const output = runTool('ffprobe', [
+    '-read_intervals',
+    '%+#1',
+    '-show_streams',
+    '-show_packets',
+    path,
+  ]).stdout.toString();
+  return {
+    channelCount: parseNumber(output, 'channels='),
+    sampleCount: parseNumber(output, 'duration_ts='),
+    primingSampleCount: parseNumber(output, 'skip_samples='),
+  };
 }
 
 /** Measures per EBU R 128. */
@@ -134,8 +142,8 @@ export function measureLoudness(stereo: Stereo): Loudness {
   );
   const log = stderr.toString();
   return {
-    integratedLufs: parseSummaryValue(log, 'I'),
-    rangeLu: parseSummaryValue(log, 'LRA'),
-    truePeakDecibels: parseSummaryValue(log, 'Peak'),
+    integratedLufs: parseNumber(log, 'I:'),
+    rangeLu: parseNumber(log, 'LRA:'),
+    truePeakDecibels: parseNumber(log, 'Peak:'),
   };
 }

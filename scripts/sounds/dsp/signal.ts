@@ -27,6 +27,10 @@ export function mapChannels(stereo: Stereo, transform: (channel: Signal) => Sign
   return [transform(stereo[0]), transform(stereo[1])];
 }
 
+export function scaleStereo(stereo: Stereo, gain: number): Stereo {
+  return mapChannels(stereo, (channel) => channel.map((sample) => sample * gain));
+}
+
 function wrapIndex(index: number, length: number): number {
   return index >= 0 && index < length ? index : ((index % length) + length) % length;
 }
