@@ -1,0 +1,82 @@
+import { Parser } from 'htmlparser2';
+
+import type { CardText, MediaCounts } from './types';
+
+export type SideContent = MediaCounts & { text: string };
+
+const BLOCK_TAG_PATTERN = /^(?:div|p|li|[uod]l|d[dt]|tr|table|h[1-6r]|blockquote|pre|center)$/;
+const SOUND_PATTERN = /\[(?:sound|anki:play):[^[\]\n]*\]/g;
+// Markup in use, as opposed to a tag or entity that a card mentions, such as `the <br> tag`.
+const MARKUP_PATTERN =
+  /[^\s<]\s*<\/(?:[abiup]|div|span|font|em|strong|su[bp]|li|ruby|code|pre|td|h\d)>|[^\s"'`(]<br ?\/?>|<br ?\/?>[^\s"'`).,?]|<img [^<>]*src=|\[sound:|\w&(?:nbsp|#\d+);|&nbsp;\w|\S &(?:amp|lt|gt); \S/i;
+const BARE_TAG_PATTERN = /<([a-z][^\s<>/]*)>/gi;
+const VOID_TAG_PATTERN = /^(?:br|hr|li|p)$/i;
+const MAX_INSPECTED_LENGTH = 4000;
+
+function hasUnclosedTag(cell: string): boolean {
+  if (cell.length > MAX_INSPECTED_LENGTH || !cell.includes('<')) return false;
+  return [...cell.matchAll(BARE_TAG_PATTERN)].some(
+    ([, name = '']) => !VOID_TAG_PATTERN.test(name) && !cell.includes(`</${name}>`),
+  );
+}
+
+/** An unclosed tag such as `<stdio.h>` rules HTML out, since reading it as HTML would delete it. */
+export function detectHtml(cells: string[]): boolean {
+  return (
+    cells.some((cell) => MARKUP_PATTERN.test(cell.slice(0, MAX_INSPECTED_LENGTH))) &&
+    !cells.some(hasUnclosedTag)
+  );
+}
+
+function removeTags(html: string, side: keyof CardText): SideContent {
+  let content: SideContent = { text: '', imageCount: 0, soundCount: 0 };
+  let isAtLineStart = true;
+  let isTextHidden = false;
+
+  function appendText(text: string): void {
+    if (isTextHidden) return;
+    content.text += text;
+    isAtLineStart = text.endsWith('\n') || (isAtLineStart && text.trim() === '');
+  }
+
+  function endBlock(name: string): void {
+    if (!isAtLineStart && BLOCK_TAG_PATTERN.test(name)) appendText('\n');
+  }
+
+  new Parser({
+    ontext: appendText,
+    onopentag(name, attributes): void {
+      endBlock(name);
+      isTextHidden = name === 'style' || name === 'script';
+      if (name === 'br') appendText('\n');
+      if (name === 'td' || name === 'th') appendText(' ');
+      if (name === 'img') content.imageCount += 1;
+      if (name === 'audio' || name === 'video') content.soundCount += 1;
+      // A rendered Anki back repeats the front above this rule.
+      if (name === 'hr' && attributes.id === 'answer' && side === 'back') {
+        content = { text: '', imageCount: 0, soundCount: 0 };
+      }
+    },
+    onclosetag(name): void {
+      isTextHidden = false;
+      endBlock(name);
+    },
+  }).end(html);
+  return content;
+}
+
+export function convertHtmlToText(html: string, side: keyof CardText): SideContent {
+  const content = /[<&]/.test(html)
+    ? removeTags(html, side)
+    : { text: html, imageCount: 0, soundCount: 0 };
+  content.text = content.text
+    .replace(SOUND_PATTERN, () => {
+      content.soundCount += 1;
+      return '';
+    })
+    .replace(/[ \t\u00A0]{2,}|[\t\u00A0]/g, ' ')
+    .replace(/ \n ?|\n /g, '\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+  return content;
+}

@@ -1,0 +1,90 @@
+import { parseCardText } from './parse-cards';
+
+const HTML_HEADER = '#separator:tab\n#html:true\n';
+
+describe('Anki directives', () => {
+  it('takes the sides from the columns that hold no metadata', () => {
+    const text = '#separator:Pipe\n#guid column:1\n#deck column:2\n"#g1"|Bio::Cells|ATP|energy';
+    expect(parseCardText(text)).toMatchObject({
+      cards: [{ front: 'ATP', back: 'energy' }],
+      cardLines: [4],
+      cardDeckNames: ['Bio::Cells'],
+    });
+  });
+
+  it('reads directives that a spreadsheet saved with commas', () => {
+    const { cards } = parseCardText('#separator:tab,\n#html:true,\na<br>b,c');
+    expect(cards).toEqual([{ front: 'a\nb', back: 'c' }]);
+  });
+
+  it('reports a comment and keeps a quoted front that starts with #', () => {
+    expect(parseCardText(`${HTML_HEADER}"#if"\tmacro\n# to learn`)).toMatchObject({
+      cards: [{ front: '#if', back: 'macro' }],
+      skippedRows: [{ line: 4, reason: 'comment' }],
+    });
+  });
+
+  it('keeps tags as text under #html:false', () => {
+    expect(parseCardText('#html:false\nx\t<b>y</b>').cards).toEqual([
+      { front: 'x', back: '<b>y</b>' },
+    ]);
+  });
+});
+
+describe('HTML', () => {
+  it.each([
+    ['a<br>b<br />c', 'a\nb\nc'],
+    ['a<div>b</div><div>c</div>', 'a\nb\nc'],
+    ['a<br><br><br><br>b', 'a\n\nb'],
+    ['a&nbsp; <b>b</b> &amp;lt; &lt;i&gt;', 'a b &lt; <i>'],
+    ['<style>p { color: red }</style>a', 'a'],
+    ['x<hr id=answer>a', 'a'],
+  ])('converts the back %j to text', (html, back) => {
+    expect(parseCardText(`${HTML_HEADER}x\t${html}`).cards).toEqual([{ front: 'x', back }]);
+  });
+
+  it('counts dropped media and skips a side that is only media', () => {
+    const text = `${HTML_HEADER}a[sound:a.mp3]\tb<img src=b.png>\n<img src=c.png>\td`;
+    expect(parseCardText(text)).toMatchObject({
+      cards: [{ front: 'a', back: 'b' }],
+      skippedRows: [{ line: 4, reason: 'media_only_front' }],
+      droppedMedia: { imageCount: 1, soundCount: 1 },
+    });
+  });
+
+  it('detects markup in an export without directives', () => {
+    expect(parseCardText('x\ta<br>b').cards).toEqual([{ front: 'x', back: 'a\nb' }]);
+  });
+
+  it.each(['<br>,line break', 'What does <br> do?,breaks', 'List<String>,a <b>list</b>'])(
+    'keeps the tags that %j mentions',
+    (text) => {
+      expect(parseCardText(text).appliedOptions.isHtml).toBe(false);
+    },
+  );
+});
+
+describe('cloze notes', () => {
+  it.each([
+    ['{{c2::Oslo}} is in {{c1::Norway::country}}', ['Oslo is in [country]', '[...] is in Norway']],
+    ['{{c1::a}} and {{c1::b}}', ['[...] and [...]']],
+    ['{{c1::a {{c2::b}}}} c', ['[...] c', 'a [...] c']],
+    ['{{c1,2::a}}, {{c2::b}}', ['[...], b', '[...], [...]']],
+  ])('makes one card for each number in %j', (text, expectedFronts) => {
+    expect(parseCardText(text).cards.map(({ front }) => front)).toEqual(expectedFronts);
+  });
+
+  it('puts the complete text and the second field on the back', () => {
+    const { cards } = parseCardText('{{c1::Oslo::city}} is cold\tIn winter');
+    expect(cards).toEqual([{ front: '[city] is cold', back: 'Oslo is cold\n\nIn winter' }]);
+  });
+
+  it('keeps an unclosed marker as text', () => {
+    expect(parseCardText('{{c1::a\tb').cards).toEqual([{ front: '{{c1::a', back: 'b' }]);
+  });
+
+  it('skips a marker that hides only an image', () => {
+    const { skippedRows } = parseCardText(`${HTML_HEADER}Flag: {{c1::<img src=a.png>}}\t`);
+    expect(skippedRows).toEqual([{ line: 3, reason: 'media_only_back' }]);
+  });
+});

@@ -1,0 +1,208 @@
+import fc from 'fast-check';
+
+import { parseCards, parseCardsInSteps, parseCardText } from './parse-cards';
+import type { ParseOptions } from './types';
+
+function parsePairs(text: string, options?: ParseOptions): string[] {
+  return parseCards(Buffer.from(text), options).cards.map(({ front, back }) => `${front}→${back}`);
+}
+
+describe('equivalent files', () => {
+  const ROWS = [
+    ['el niño', 'boy, child'],
+    ['decir "hola"', 'to greet;\nto say hello'],
+    ['#include <stdio.h>', 'a < b | c'],
+  ];
+  const HEADERS = [
+    ['Front', 'Back'],
+    ['TERM ', 'Definitions'],
+    ['Frage', 'Antwort'],
+    ['Español', 'English'],
+    ['単語', '意味'],
+    ['front_text', 'BackText'],
+  ];
+
+  it('gives the same cards for any separator, line ending, quoting, header and title', () => {
+    const formats = fc.record({
+      separator: fc.constantFrom(',', ';', '\t', '|'),
+      lineEnding: fc.constantFrom('\n', '\r\n', '\r'),
+      quotesAll: fc.boolean(),
+      header: fc.option(fc.constantFrom(...HEADERS)),
+      title: fc.constantFrom(
+        [],
+        [['Week 3']],
+        [
+          ['Week 3', ''],
+          ['', ''],
+        ],
+        [['Spanish, week 3'], ['']],
+      ),
+      prefix: fc.constantFrom('', '\uFEFF'),
+      suffix: fc.constantFrom('', '\n', '\n\n'),
+    });
+    fc.assert(
+      fc.property(
+        formats,
+        ({ separator, lineEnding, quotesAll, header, title, prefix, suffix }) => {
+          const lines = [...title, ...(header ? [header] : []), ...ROWS].map((cells) =>
+            cells
+              .map((cell) =>
+                quotesAll || cell.includes(separator) || /["\n]/.test(cell)
+                  ? `"${cell.replace(/"/g, '""')}"`
+                  : cell,
+              )
+              .join(separator),
+          );
+          expect(
+            parsePairs((prefix + lines.join('\n') + suffix).replace(/\n/g, lineEnding)),
+          ).toEqual([
+            'el niño→boy, child',
+            'decir "hola"→to greet;\nto say hello',
+            '#include <stdio.h>→a < b | c',
+          ]);
+        },
+      ),
+      { numRuns: 500 },
+    );
+  });
+
+  it.each([
+    ['mixed line endings', 'uno,one\r\ndos,two\r'],
+    ['a sep= line', 'sep=;\nuno;one\ndos;two'],
+    ['an unquoted title with a comma', 'Spanish, week 3\nFront,Back\nuno,one\ndos,two'],
+    ['that title without a header', 'Spanish, week 3\n\nuno,one\ndos,two'],
+    ['a numbering column', '1,uno,one\n2,dos,two'],
+    ['an empty first column', ',uno,one\n,dos,two'],
+    ['extra columns', 'uno,one,noun\ndos,two'],
+    ['columns in another order', 'Tags,Definition,ID,Term\nx,one,7,uno\ny,two,3,dos'],
+    ['spaces before quoted fields', '"uno", "one"\n"dos", "two"'],
+    ['dashes', 'uno - one\ndos - two'],
+    ['colons', 'uno: one\ndos: two'],
+    ['semicolons between cards', 'uno,one;dos,two;'],
+    ['a Markdown table', '| Term | Meaning |\n|---|:--|\n| uno | one |\n| dos | two |'],
+    ['a code fence', '```csv\nuno,one\ndos,two\n```\n'],
+    ['a stray NUL', 'u\0no,one\ndos,two'],
+  ])('reads a file with %s', (_, text) => {
+    expect(parsePairs(text)).toEqual(['uno→one', 'dos→two']);
+  });
+});
+
+describe('headers and columns', () => {
+  it.each(['question,pregunta', 'word,Wort', 'English,inglés', 'front,the part ahead', 'a,1'])(
+    'keeps the first card %s',
+    (row) => {
+      expect(parsePairs(`${row}\ndog,perro`)).toHaveLength(2);
+    },
+  );
+
+  it('keeps a later card that looks like a header', () => {
+    expect(parsePairs('top,bottom\nfront,back')).toEqual(['top→bottom', 'front→back']);
+  });
+
+  it('keeps numbers as fronts when there are two columns', () => {
+    expect(parsePairs('1,uno\n2,dos')).toEqual(['1→uno', '2→dos']);
+  });
+
+  it('does not replace an empty answer column with another column', () => {
+    expect(parsePairs('Word,Meaning,Source\nuno,,book')).toEqual([]);
+  });
+
+  it('obeys hasHeaderRow', () => {
+    expect(parsePairs('front,back', { hasHeaderRow: false })).toEqual(['front→back']);
+    expect(parsePairs('Bone,Site\nulna,arm', { hasHeaderRow: true })).toEqual(['ulna→arm']);
+  });
+
+  it('obeys the chosen columns', () => {
+    expect(parsePairs('a,b,c', { frontColumn: 3, backColumn: 1 })).toEqual(['c→a']);
+  });
+
+  it('describes the columns and the detected options', () => {
+    expect(parseCardText('Word;Reading;Meaning\n犬;いぬ;dog')).toMatchObject({
+      columns: [
+        { name: 'Word', sample: '犬' },
+        { name: 'Reading', sample: 'いぬ' },
+        { name: 'Meaning', sample: 'dog' },
+      ],
+      appliedOptions: { separator: ';', frontColumn: 1, backColumn: 3, hasHeaderRow: true },
+    });
+  });
+});
+
+describe('unquoted text', () => {
+  it.each([
+    ['a\tb, c, d\ne\tf, g, h', ['a→b, c, d', 'e→f, g, h']],
+    ['a;1,5\nb;2,5', ['a→1,5', 'b→2,5']],
+    ['a,b; c\nd,e; f', ['a→b; c', 'd→e; f']],
+    ['a, ab,from, by\net,and', ['a, ab→from, by', 'et→and']],
+    [
+      'x-ray - a beam - invisible\ncat - pet, small',
+      ['x-ray→a beam - invisible', 'cat→pet, small'],
+    ],
+    ['"To be" speech\tHamlet\nb\tc', ['"To be" speech→Hamlet', 'b→c']],
+    ['"Carpe diem"\tseize the day', ['"Carpe diem"→seize the day']],
+    ['a\t"open\nb\tc', ['a→"open', 'b→c']],
+  ])('keeps the punctuation of %j', (text, expectedPairs) => {
+    expect(parsePairs(text)).toEqual(expectedPairs);
+  });
+
+  it('pairs the fields when both separators are the same', () => {
+    expect(parsePairs('a&b&c&d&\n', { separator: '&', rowSeparator: '&' })).toEqual(['a→b', 'c→d']);
+  });
+
+  it('reads separators typed with a backslash', () => {
+    const options = { separator: '\\t', rowSeparator: '\\n\\n' };
+    expect(parseCardText('a\tb\nc\n\nd\te', options)).toMatchObject({
+      cards: [
+        { front: 'a', back: 'b\nc' },
+        { front: 'd', back: 'e' },
+      ],
+      cardLines: [1, 4],
+    });
+  });
+
+  it('keeps quote marks as text when hasQuoting is false', () => {
+    expect(parsePairs('c,"d\ne,f', { hasQuoting: false })).toEqual(['c→"d', 'e→f']);
+  });
+
+  it('removes NUL from pasted text', () => {
+    expect(parseCardText('a\0b\tc').cards).toEqual([{ front: 'ab', back: 'c' }]);
+  });
+});
+
+describe('skipped rows', () => {
+  it('reports each row by its first line', () => {
+    const text = `Week 3\nFront,Back\n"a\nb",c\n\n,d\ne,\nf,${'x'.repeat(1001)}\n`;
+    expect(parseCardText(text).skippedRows).toEqual([
+      { line: 1, reason: 'title_row' },
+      { line: 2, reason: 'header_row' },
+      { line: 5, reason: 'blank_row' },
+      { line: 6, reason: 'empty_front' },
+      { line: 7, reason: 'empty_back' },
+      { line: 8, reason: 'too_long_back' },
+    ]);
+  });
+
+  it('counts the length limit in code points', () => {
+    expect(parsePairs(`a,${'𠮷'.repeat(1000)}`)).toHaveLength(1);
+  });
+});
+
+describe('large input', () => {
+  it('keeps multi-line fields and line numbers intact across steps', () => {
+    const { cards, cardLines } = parseCardText('x,"one\ntwo\nthree"\n'.repeat(5000));
+    expect(new Set(cards.map(({ back }) => back))).toEqual(new Set(['one\ntwo\nthree']));
+    expect(cardLines.at(-1)).toBe(14_998);
+  });
+
+  it('continues after a field that is longer than a step', () => {
+    const { cardLines } = parseCardText(`x,y\nz,"${'line\n'.repeat(20_000)}"\nv,w`);
+    expect(cardLines).toEqual([1, 20_003]);
+  });
+
+  it('yields increasing progress up to 1', () => {
+    const progressValues = [...parseCardsInSteps('x,y\n'.repeat(20_000))];
+    expect(progressValues.length).toBeGreaterThan(2);
+    expect(progressValues).toEqual([...progressValues].sort((first, second) => first - second));
+    expect(progressValues.at(-1)).toBe(1);
+  });
+});

@@ -1,0 +1,38 @@
+import { parseCardText } from './parse-cards';
+import { listSourceDecks, selectNewCards } from './select-cards';
+
+const TWO_DECKS = 'Deck,Front,Back\nVerbs,ir,go\nNouns,sol,sun\nVerbs,sol,sun';
+
+describe('listSourceDecks', () => {
+  it('counts the cards of each deck', () => {
+    expect(listSourceDecks(parseCardText(TWO_DECKS))).toEqual([
+      { name: 'Verbs', cardCount: 2 },
+      { name: 'Nouns', cardCount: 1 },
+    ]);
+  });
+});
+
+describe('selectNewCards', () => {
+  it('reports duplicates among the other skipped rows, by line', () => {
+    const result = parseCardText('ir,go\nsol,sun\nmar,\nsol,sun');
+    expect(selectNewCards(result, [{ front: 'ir', back: 'go' }])).toEqual({
+      cards: [{ front: 'sol', back: 'sun' }],
+      skippedRows: [
+        { line: 1, reason: 'duplicate_in_deck' },
+        { line: 3, reason: 'empty_back' },
+        { line: 4, reason: 'duplicate_in_file' },
+      ],
+    });
+  });
+
+  it('keeps a card that shares only its front', () => {
+    expect(selectNewCards(parseCardText('banco,bank\nbanco,bench'), []).cards).toHaveLength(2);
+  });
+
+  it('ignores the cards of decks that are not selected', () => {
+    expect(selectNewCards(parseCardText(TWO_DECKS), [], ['Verbs']).cards).toEqual([
+      { front: 'ir', back: 'go' },
+      { front: 'sol', back: 'sun' },
+    ]);
+  });
+});

@@ -1,0 +1,26 @@
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
+
+export const DAILY_PACES = ['all', 20, 50] as const;
+
+/** How many imported cards first become due on each day. */
+export type DailyPace = (typeof DAILY_PACES)[number];
+
+const MAX_UNPACED_CARD_COUNT = 100;
+
+export function shouldOfferPace(cardCount: number): boolean {
+  return cardCount > MAX_UNPACED_CARD_COUNT;
+}
+
+/**
+ * Returns the first due time of each card in epoch milliseconds: `now` for the first day's cards,
+ * then the local start of each following calendar day.
+ */
+export function spreadDueDates(cardCount: number, pace: DailyPace, now: number): number[] {
+  const dueTimes = new Array<number>(cardCount).fill(now);
+  if (pace === 'all') return dueTimes;
+  for (let index = pace; index < cardCount; index += pace) {
+    dueTimes.fill(startOfDay(addDays(now, index / pace)).getTime(), index, index + pace);
+  }
+  return dueTimes;
+}
