@@ -12,7 +12,9 @@ import {
 export const AAC_FRAME_SAMPLES = 1024;
 
 const AAC_BIT_RATE = '128k';
-const ENCODER_CONTEXT_SAMPLES = 16 * AAC_FRAME_SAMPLES;
+// The encoder's rate control takes over 10 s to settle; until then the treble has gaps.
+const PRE_ROLL_SAMPLES = 1500 * AAC_FRAME_SAMPLES;
+const POST_ROLL_SAMPLES = 16 * AAC_FRAME_SAMPLES;
 const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
 const REPRODUCIBLE_OUTPUT_ARGUMENTS = ['-fflags', '+bitexact', '-flags:a', '+bitexact', '-y'];
 
@@ -67,13 +69,13 @@ export function writeAacLoop(loop: Stereo, path: string): void {
     );
   }
   const extendedLoop = mapChannels(loop, (channel) =>
-    sliceLoop(channel, -ENCODER_CONTEXT_SAMPLES, sampleCount + 2 * ENCODER_CONTEXT_SAMPLES),
+    sliceLoop(channel, -PRE_ROLL_SAMPLES, PRE_ROLL_SAMPLES + sampleCount + POST_ROLL_SAMPLES),
   );
   runTool(
     'ffmpeg',
     [
       ...[...getPcmArguments(2), '-i', '-'],
-      ...['-af', `asetpts=N-${ENCODER_CONTEXT_SAMPLES}`],
+      ...['-af', `asetpts=N-${PRE_ROLL_SAMPLES}`],
       // Noise substitution would replace quiet bands with decoder-dependent noise.
       ...['-c:a', 'aac', '-b:a', AAC_BIT_RATE, '-aac_pns', '0'],
       ...[

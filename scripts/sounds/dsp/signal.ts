@@ -79,6 +79,11 @@ export function measurePeak(signal: Signal): number {
   return signal.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
 }
 
+export function normalizePeak(signal: Signal, peak: number): Signal {
+  const gain = peak / measurePeak(signal);
+  return signal.map((sample) => sample * gain);
+}
+
 /** Sums stems of equal length, each scaled to an RMS level of `levelDecibels` first. */
 export function mixStems(
   sampleCount: number,

@@ -1,6 +1,6 @@
 import { renderModes, type Mode } from '../dsp/modes';
 import { drawInteger, drawLogUniform, drawUniform, type Random } from '../dsp/random';
-import { convertSecondsToSamples, mixSignal, type Signal } from '../dsp/signal';
+import { convertSecondsToSamples, mixSignal, normalizePeak, type Signal } from '../dsp/signal';
 
 const PANE_FREQUENCIES = [310, 470, 690, 1010, 1480];
 const TICK_MODE_COUNT = 6;
@@ -16,11 +16,13 @@ export function renderGlassDrop(random: Random): Signal {
     decaySeconds: drawUniform(random, 0.005, 0.014),
   }));
   const tickModes = Array.from({ length: TICK_MODE_COUNT }, (): Mode => ({
-    frequency: drawLogUniform(random, 1700, 7000),
-    gain: drawUniform(random, -0.6, 0.6),
+    frequency: drawLogUniform(random, 1400, 5500),
+    gain: drawUniform(random, -0.45, 0.45),
     decaySeconds: drawLogUniform(random, 0.001, 0.006),
   }));
-  return renderModes([...paneModes, ...tickModes], 0.08, 0.0003);
+  const drop = renderModes([...paneModes, ...tickModes], 0.08, 0.0005);
+  // Modes that happen to be in phase would make a drop startlingly loud.
+  return normalizePeak(drop, 1);
 }
 
 function renderCupStrikes(

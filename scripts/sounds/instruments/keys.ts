@@ -14,10 +14,10 @@ export function renderPianoNote(midiNote: number, heldSeconds: number, velocity:
   const decaySeconds = 2.4 * Math.sqrt(220 / frequency);
   return renderSignal(seconds, (time) => {
     const angle = TWO_PI * frequency * time;
-    const modulationIndex = 0.55 + 1.5 * velocity * Math.exp(-time / 0.45);
+    const modulationIndex = 0.8 + 1.9 * velocity * Math.exp(-time / 0.45);
     const body = Math.sin(angle + modulationIndex * Math.sin(angle));
     const detunedBody = 0.25 * Math.sin(angle * 1.002);
-    const tine = 0.13 * velocity * Math.exp(-time / 0.07) * Math.sin(angle * 7.02);
+    const tine = 0.18 * velocity * Math.exp(-time / 0.11) * Math.sin(angle * 7.02);
     const envelope = computeEnvelope(time, seconds, 0.004, PIANO_RELEASE_SECONDS);
     return envelope * Math.exp(-time / decaySeconds) * (body + detunedBody + tine);
   });

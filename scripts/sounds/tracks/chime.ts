@@ -2,8 +2,8 @@ import { renderModes } from '../dsp/modes';
 import {
   convertDecibelsToGain,
   convertSecondsToSamples,
-  measurePeak,
   mixSignal,
+  normalizePeak,
   type Signal,
 } from '../dsp/signal';
 
@@ -36,6 +36,5 @@ export function renderChime(): Signal {
     const strike = renderModes(modes, CHIME_SECONDS - startSeconds, ATTACK_SECONDS);
     mixSignal(chime, strike, convertSecondsToSamples(startSeconds), gain);
   }
-  const outputGain = convertDecibelsToGain(PEAK_DECIBELS) / measurePeak(chime);
-  return chime.map((sample) => sample * outputGain);
+  return normalizePeak(chime, convertDecibelsToGain(PEAK_DECIBELS));
 }

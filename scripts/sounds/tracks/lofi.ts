@@ -1,3 +1,4 @@
+import { BARS, BEATS_PER_BAR, convertBeatToSeconds, SECONDS_PER_BEAT } from './lofi-score';
 import { filterLoop, limitBand } from '../dsp/filter';
 import { createModulator, modulateDelay, modulateGain, type Modulator } from '../dsp/modulation';
 import { renderImpulses, renderNoise } from '../dsp/noise';
@@ -14,7 +15,6 @@ import {
 } from '../dsp/signal';
 import { renderHiHat, renderKick, renderRimClick, renderSnare } from '../instruments/drums';
 import { renderBassNote, renderMalletNote, renderPianoNote } from '../instruments/keys';
-import { BARS, BEATS_PER_BAR, convertBeatToSeconds, SECONDS_PER_BEAT } from './lofi-score';
 
 const SEED = 4102;
 const LOOP_SECONDS = BARS.length * BEATS_PER_BAR * SECONDS_PER_BEAT;
@@ -28,9 +28,9 @@ const MELODY_ECHO_BEATS = 0.75;
 
 const DRUM_KIT = [
   { name: 'kick', renderHit: renderKick, gain: 0.85, pan: 0, delaySeconds: 0 },
-  { name: 'snare', renderHit: renderSnare, gain: 0.95, pan: -0.08, delaySeconds: 0.014 },
+  { name: 'snare', renderHit: renderSnare, gain: 0.8, pan: -0.08, delaySeconds: 0.014 },
   { name: 'rimClick', renderHit: renderRimClick, gain: 0.9, pan: -0.15, delaySeconds: 0.01 },
-  { name: 'hiHat', renderHit: renderHiHat, gain: 0.6, pan: 0.3, delaySeconds: 0.004 },
+  { name: 'hiHat', renderHit: renderHiHat, gain: 0.85, pan: 0.3, delaySeconds: 0.004 },
 ] as const;
 
 function drawOnsetSeconds(random: Random, beat: number): number {
@@ -149,8 +149,8 @@ export function renderLofi(): Stereo {
   const random = createRandom(SEED);
   const music = mixStems(SAMPLE_COUNT, [
     { stem: renderPiano(random), levelDecibels: 0 },
-    { stem: renderBass(random), levelDecibels: -2 },
-    { stem: renderMelody(random), levelDecibels: -7 },
+    { stem: renderBass(random), levelDecibels: -3 },
+    { stem: renderMelody(random), levelDecibels: -8.5 },
     { stem: renderDrums(random), levelDecibels: -4.5 },
   ]);
   const hiss = mapChannels(renderNoise(random, LOOP_SECONDS), (channel) =>
@@ -158,7 +158,7 @@ export function renderLofi(): Stereo {
   );
   return mixStems(SAMPLE_COUNT, [
     { stem: applyTape(random, music), levelDecibels: 0 },
-    { stem: renderCrackle(random), levelDecibels: -33 },
+    { stem: renderCrackle(random), levelDecibels: -35 },
     { stem: hiss, levelDecibels: -38 },
   ]);
 }

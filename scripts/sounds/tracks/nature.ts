@@ -35,12 +35,12 @@ const SAMPLE_COUNT = convertSecondsToSamples(LOOP_SECONDS);
 
 // Each source has its own range of bubble sizes, as water does at different stones.
 const BUBBLE_SOURCES = [
-  { lowFrequency: 280, highFrequency: 650, rate: 30, gain: 0.55, pan: -0.15 },
-  { lowFrequency: 480, highFrequency: 1300, rate: 120, gain: 0.9, pan: -0.5 },
-  { lowFrequency: 620, highFrequency: 1700, rate: 150, gain: 0.9, pan: 0.45 },
-  { lowFrequency: 1100, highFrequency: 3000, rate: 330, gain: 0.6, pan: 0.1 },
-  { lowFrequency: 2200, highFrequency: 5500, rate: 380, gain: 0.28, pan: -0.55 },
-  { lowFrequency: 2800, highFrequency: 8500, rate: 420, gain: 0.2, pan: 0.55 },
+  { lowFrequency: 280, highFrequency: 650, rate: 30, gain: 0.32, pan: -0.15 },
+  { lowFrequency: 480, highFrequency: 1300, rate: 170, gain: 0.5, pan: -0.5 },
+  { lowFrequency: 620, highFrequency: 1700, rate: 240, gain: 0.6, pan: 0.45 },
+  { lowFrequency: 1100, highFrequency: 3000, rate: 520, gain: 0.6, pan: 0.1 },
+  { lowFrequency: 2200, highFrequency: 5500, rate: 600, gain: 0.42, pan: -0.55 },
+  { lowFrequency: 2800, highFrequency: 8500, rate: 650, gain: 0.32, pan: 0.55 },
 ];
 
 type Bird = { composePhrase: ComposePhrase; phraseCount: number; pan: number; gain: number };
@@ -138,8 +138,8 @@ export function renderNature(): Stereo {
     { stem: renderStream(random), levelDecibels: 0 },
     { stem: renderDistantWater(random), levelDecibels: -9 },
     { stem: renderWind(random, getGust), levelDecibels: -3 },
-    { stem: renderLeaves(random, getGust), levelDecibels: -16 },
-    { stem: nearBirds, levelDecibels: -11 },
-    { stem: distantBirds, levelDecibels: -17 },
+    { stem: renderLeaves(random, getGust), levelDecibels: -18 },
+    { stem: nearBirds, levelDecibels: -10.5 },
+    { stem: distantBirds, levelDecibels: -15 },
   ]);
 }

@@ -114,9 +114,9 @@ export function renderRainCafe(): Stereo {
   return mixStems(SAMPLE_COUNT, [
     { stem: renderRainBed(random, getIntensity), levelDecibels: 0 },
     { stem: renderPatter(random, getIntensity), levelDecibels: -6 },
-    { stem: renderWindowDrops(random, getIntensity), levelDecibels: -7 },
+    { stem: renderWindowDrops(random, getIntensity), levelDecibels: -8 },
     { stem: renderPuddleDrips(random, getIntensity), levelDecibels: -17 },
-    { stem: renderMurmur(random), levelDecibels: -2 },
-    { stem: renderCups(random), levelDecibels: -17 },
+    { stem: renderMurmur(random), levelDecibels: -2.5 },
+    { stem: renderCups(random), levelDecibels: -18 },
   ]);
 }
