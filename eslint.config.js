@@ -1,10 +1,18 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
 // A layer may import only from the layers listed after it.
 const LAYERS = [
-  ['./index.tsx', './dev', './tests', './e2e', './bench', './scripts'],
+  [
+    './index.tsx',
+    './services/create-device-services.ts',
+    './dev',
+    './tests',
+    './e2e',
+    './bench',
+    './scripts',
+  ],
   ['./SwitchbackApp.tsx'],
   ['./app'],
   ['./components/!(ui)/**'],

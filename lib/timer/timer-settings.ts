@@ -1,0 +1,28 @@
+import * as v from 'valibot';
+
+import { createIntegerSchema } from '@/lib/preferences/create-integer-schema';
+
+export const TIMER_SETTING_RANGES = {
+  workMin: { min: 1, max: 120 },
+  shortMin: { min: 1, max: 30 },
+  longMin: { min: 1, max: 60 },
+  longEvery: { min: 2, max: 8 },
+  /** 0 turns the daily goal off. */
+  dailyGoalMin: { min: 0, max: 960 },
+};
+
+export const TIMER_SETTINGS_SCHEMA = v.object({
+  workMin: createIntegerSchema(TIMER_SETTING_RANGES.workMin, 25),
+  shortMin: createIntegerSchema(TIMER_SETTING_RANGES.shortMin, 5),
+  longMin: createIntegerSchema(TIMER_SETTING_RANGES.longMin, 15),
+  longEvery: createIntegerSchema(TIMER_SETTING_RANGES.longEvery, 4),
+  autoStart: v.fallback(v.boolean(), false),
+  dailyGoalMin: createIntegerSchema(TIMER_SETTING_RANGES.dailyGoalMin, 120),
+});
+
+export type TimerSettings = v.InferOutput<typeof TIMER_SETTINGS_SCHEMA>;
+
+export const NOTIFICATION_PREFERENCE_SCHEMA = v.object({
+  hasAskedPermission: v.fallback(v.boolean(), false),
+  hasShownDisabledNotice: v.fallback(v.boolean(), false),
+});
