@@ -1,0 +1,27 @@
+export type PickedFile = {
+  /** May lack an extension on Android. */
+  name: string;
+  byteCount: number;
+  /** Reads up to `byteCount` bytes from `offset`. */
+  readBytes: (offset: number, byteCount: number) => Promise<Uint8Array>;
+};
+
+export type ExportFile = {
+  appendBytes: (bytes: Uint8Array) => Promise<void>;
+  /** Completes the file and returns its URI for `Sharing`. */
+  finish: () => Promise<string>;
+};
+
+export type Files = {
+  /** Resolves to null when the user cancels. */
+  pickFile: () => Promise<PickedFile | null>;
+  /** Creates an empty file in the export cache, replacing one of the same name. */
+  createExportFile: (fileName: string) => Promise<ExportFile>;
+  /** Deletes exports, and the copies of picked files and images that the app has cached. */
+  clearCache: () => Promise<void>;
+};
+
+export type Sharing = {
+  /** Opens the share sheet. Also resolves when the user cancels. */
+  shareFile: (uri: string, mimeType: string) => Promise<void>;
+};

@@ -1,0 +1,52 @@
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { subjects } from './subjects';
+
+export const decks = sqliteTable('decks', {
+  id: text('id').primaryKey(),
+  name: text('name').notNull(),
+  subjectId: text('subject_id').references(() => subjects.id, { onDelete: 'set null' }),
+  createdAt: integer('created_at').notNull(),
+});
+
+export const cards = sqliteTable(
+  'cards',
+  {
+    id: text('id').primaryKey(),
+    deckId: text('deck_id')
+      .notNull()
+      .references(() => decks.id, { onDelete: 'cascade' }),
+    front: text('front').notNull(),
+    back: text('back').notNull(),
+    /** Both sides with case and accents removed, from `createCardSearchText`. */
+    searchText: text('search_text').notNull(),
+    ease: real('ease').notNull().default(2.5),
+    intervalDays: integer('interval_days').notNull().default(0),
+    reps: integer('reps').notNull().default(0),
+    lapses: integer('lapses').notNull().default(0),
+    dueAt: integer('due_at').notNull(),
+    createdAt: integer('created_at').notNull(),
+  },
+  (table) => [index('cards_by_deck').on(table.deckId, table.dueAt)],
+);
+
+export const reviewLogs = sqliteTable(
+  'review_logs',
+  {
+    id: text('id').primaryKey(),
+    cardId: text('card_id')
+      .notNull()
+      .references(() => cards.id, { onDelete: 'cascade' }),
+    grade: integer('grade').$type<0 | 1 | 2 | 3>().notNull(),
+    reviewedAt: integer('reviewed_at').notNull(),
+    newInterval: integer('new_interval').notNull(),
+  },
+  (table) => [
+    index('review_logs_by_card').on(table.cardId),
+    index('review_logs_by_time').on(table.reviewedAt, table.grade),
+  ],
+);
+
+export type Deck = typeof decks.$inferSelect;
+export type Card = typeof cards.$inferSelect;
+export type ReviewLog = typeof reviewLogs.$inferSelect;
