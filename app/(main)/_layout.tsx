@@ -1,0 +1,13 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useStackOptions } from '@/components/shell/use-stack-options';
+import { useEntitlementRefresh } from '@/hooks/premium/use-entitlement-refresh';
+
+// A deep link opens its screen above the tabs, so Back always has somewhere to go.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MainLayout(): ReactNode {
+  useEntitlementRefresh();
+  return <Stack screenOptions={useStackOptions()} />;
+}

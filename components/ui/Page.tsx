@@ -1,0 +1,81 @@
+import { type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { TAB_BAR_HEIGHT } from '@/constants/layout';
+import { createThemedStyles } from '@/context/ThemeContext';
+
+import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { usePageLayout } from './use-page-layout';
+
+type Props = PageHeaderProps & {
+  children: ReactNode;
+  /**
+   * `scroll` is a scrolling column; `form` also keeps the focused field above the keyboard;
+   * `fixed` is a column that does not scroll, for a virtualized list or a full-height layout.
+   */
+  body?: 'scroll' | 'form' | 'fixed';
+  /** A full-width picture that starts behind the header and scrolls with the content. */
+  hero?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+};
+
+const FOOTER_PADDING = 12;
+const CONTENT_END_PADDING = 24;
+
+/** The frame of a screen: header, body and footer, clear of system bars and the tab bar. */
+export function Page({
+  children,
+  body = 'scroll',
+  hero,
+  footer,
+  ...headerProps
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { columnStyle, bottomInset } = usePageLayout();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const tabBarHeight = headerProps.variant === 'tab' ? TAB_BAR_HEIGHT : 0;
+  const paddingBottom = CONTENT_END_PADDING + (footer ? 0 : bottomInset + tabBarHeight);
+  const scrollProps = {
+    contentContainerStyle: styles.scrollContent,
+    keyboardShouldPersistTaps: 'handled' as const,
+    showsVerticalScrollIndicator: false,
+    children: (
+      <>
+        {hero}
+        <View style={[styles.column, columnStyle, { paddingBottom }]}>{children}</View>
+      </>
+    ),
+  };
+
+  return (
+    <View style={styles.page}>
+      <View style={hero ? styles.floatingHeader : undefined}>
+        <PageHeader {...headerProps} />
+      </View>
+      {body === 'scroll' && <ScrollView {...scrollProps} />}
+      {body === 'form' && <KeyboardAwareScrollView bottomOffset={footerHeight} {...scrollProps} />}
+      {body === 'fixed' && <View style={[styles.fixedColumn, columnStyle]}>{children}</View>}
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset - FOOTER_PADDING }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, columnStyle, { paddingBottom: bottomInset }]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.background },
+  floatingHeader: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  scrollContent: { flexGrow: 1 },
+  column: { flexGrow: 1, gap: 12, paddingTop: 4 },
+  fixedColumn: { flex: 1, gap: 12, paddingTop: 4 },
+  footer: { gap: 8, paddingTop: FOOTER_PADDING, backgroundColor: colors.background },
+}));

@@ -1,0 +1,44 @@
+import { type ReactNode, useRef } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+
+import { DOUBLE_TAP_INTERVAL_MS, PRESSED_SCALE, SPRING_CONFIG } from '@/constants/motion';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+type Props = Omit<PressableProps, 'style' | 'onPress' | 'onPressIn' | 'onPressOut'> & {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  /** Accepts presses in quick succession, as steppers and selectors need. */
+  isRepeatable?: boolean;
+};
+
+/** The base of every control: it shrinks while pressed and treats a double tap as one press. */
+export function PressableScale({
+  onPress,
+  style,
+  isRepeatable,
+  ...pressableProps
+}: Props): ReactNode {
+  const scale = useSharedValue(1);
+  const lastPressTime = useRef(-Infinity);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  function handlePress(): void {
+    const pressTime = performance.now();
+    if (!isRepeatable && pressTime - lastPressTime.current < DOUBLE_TAP_INTERVAL_MS) return;
+    lastPressTime.current = pressTime;
+    onPress();
+  }
+
+  return (
+    <AnimatedPressable
+      role="button"
+      {...pressableProps}
+      onPress={handlePress}
+      onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING_CONFIG))}
+      onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
+      style={[style, scaleStyle]}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADIUS, TAB_BAR_HEIGHT } from '@/constants/layout';
+import { createThemedStyles } from '@/context/ThemeContext';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { PressableScale } from './PressableScale';
+import { hideToast, type ToastContent } from './toast';
+import { usePageLayout } from './use-page-layout';
+
+function ToastMessage({ message, isError, action }: ToastContent): ReactNode {
+  const styles = useStyles();
+  const { contentWidth } = usePageLayout();
+
+  function handleActionPress(): void {
+    hideToast();
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.toast, { width: contentWidth }]}>
+      {isError && <Icon icon={CircleAlert} color="onPrimary" />}
+      <AppText variant="callout" weight="medium" color="onPrimary" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <PressableScale onPress={handleActionPress} style={styles.action}>
+          <AppText variant="callout" weight="bold" color="onPrimary" style={styles.actionLabel}>
+            {action.label}
+          </AppText>
+        </PressableScale>
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  // The library keeps a hidden toast mounted off screen, where a screen reader would still find it.
+  message: ({ isVisible, props }: ToastConfigParams<ToastContent>) =>
+    isVisible && <ToastMessage {...props} />,
+};
+
+/** Shows toasts above the tab bar, a page's footer button and the keyboard. */
+export function ToastOutlet(): ReactNode {
+  const { bottomInset } = usePageLayout();
+  return (
+    <KeyboardStickyView pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        avoidKeyboard={false}
+        bottomOffset={bottomInset + TAB_BAR_HEIGHT + 12}
+      />
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toast: {
+    minHeight: BUTTON_HEIGHT,
+    paddingHorizontal: 16,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    borderRadius: RADIUS.small,
+    backgroundColor: colors.primary,
+    boxShadow: `0 8px 24px ${colors.shadow}`,
+  },
+  message: { flex: 1, paddingVertical: 12 },
+  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+}));
