@@ -1,0 +1,40 @@
+import type { Files, PickedFile } from '@/services/interfaces/files';
+
+export function createPickedFile(name: string, bytes: Uint8Array): PickedFile {
+  return {
+    name,
+    byteCount: bytes.length,
+    readBytes: async (offset, byteCount) =>
+      new Uint8Array(bytes.subarray(offset, offset + byteCount)),
+  };
+}
+
+export function createFakeFiles() {
+  const exportsByUri = new Map<string, Uint8Array>();
+  let nextPickedFile: PickedFile | null = null;
+
+  const files: Files = {
+    pickFile: async () => nextPickedFile,
+    createExportFile: async (fileName) => {
+      const uri = `file:///cache/exports/${fileName}`;
+      const chunks: Uint8Array[] = [];
+      exportsByUri.set(uri, new Uint8Array());
+      return {
+        appendBytes: async (bytes) => {
+          chunks.push(new Uint8Array(bytes));
+        },
+        finish: async () => {
+          exportsByUri.set(uri, new Uint8Array(Buffer.concat(chunks)));
+          return uri;
+        },
+      };
+    },
+    clearCache: async () => exportsByUri.clear(),
+  };
+
+  function setPickedFile(file: PickedFile | null) {
+    nextPickedFile = file;
+  }
+
+  return { ...files, exportsByUri, setPickedFile };
+}

@@ -1,0 +1,25 @@
+/* These replace third-party native modules only, with the mocks that their packages ship. */
+import 'expo-router/testing-library';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () =>
+    jest.requireActual<{ default: unknown }>('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 72 }),
+}));
+
+// expo-router's testing library installs a partial Reanimated mock that breaks the bottom sheet.
+jest.dontMock('react-native-reanimated');
+jest.requireActual<{ setUpTests: () => void }>('react-native-reanimated').setUpTests();
+
+afterEach(() => {
+  jest.useRealTimers();
+});
