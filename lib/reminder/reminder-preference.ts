@@ -7,3 +7,6 @@ export const REMINDER_PREFERENCE_SCHEMA = v.object({
   hour: createIntegerSchema({ min: 0, max: 23 }, 18),
   minute: createIntegerSchema({ min: 0, max: 59 }, 0),
 });
+
+export type ReminderPreference = v.InferOutput<typeof REMINDER_PREFERENCE_SCHEMA>;
+export type ReminderTime = Pick<ReminderPreference, 'hour' | 'minute'>;
