@@ -68,6 +68,7 @@ CREATE TABLE `letters` (
 	`notification_id` text
 );
 --> statement-breakpoint
+CREATE INDEX `letters_by_delivery` ON `letters` (`deliver_at`,`state`,`written_at`,`id`);--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`subject_id` text,
