@@ -1,4 +1,8 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { CARD_STAGES, LEARNED_INTERVAL_DAYS } from '@/lib/cards/card';
+import type { Grade } from '@/lib/cards/schedule-card';
 
 import { subjects } from './subjects';
 
@@ -12,7 +16,9 @@ export const decks = sqliteTable('decks', {
 export const cards = sqliteTable(
   'cards',
   {
-    id: text('id').primaryKey(),
+    /** Insertion order, assigned by SQLite. It orders lists, and cards with the same `dueAt`. */
+    position: integer('position').primaryKey({ autoIncrement: true }),
+    id: text('id').notNull().unique(),
     deckId: text('deck_id')
       .notNull()
       .references(() => decks.id, { onDelete: 'cascade' }),
@@ -26,8 +32,20 @@ export const cards = sqliteTable(
     lapses: integer('lapses').notNull().default(0),
     dueAt: integer('due_at').notNull(),
     createdAt: integer('created_at').notNull(),
+    /** Computed by SQLite; never written. */
+    stage: text('stage', { enum: CARD_STAGES })
+      .notNull()
+      .generatedAlwaysAs(
+        sql.raw(
+          `case when reps = 0 and lapses = 0 then 'new' when interval_days < ${LEARNED_INTERVAL_DAYS} then 'learning' else 'learned' end`,
+        ),
+      ),
   },
-  (table) => [index('cards_by_deck').on(table.deckId, table.dueAt)],
+  // Every index ends with `position` implicitly.
+  (table) => [
+    index('cards_by_deck').on(table.deckId),
+    index('cards_by_due').on(table.deckId, table.stage, table.dueAt),
+  ],
 );
 
 export const reviewLogs = sqliteTable(
@@ -37,7 +55,7 @@ export const reviewLogs = sqliteTable(
     cardId: text('card_id')
       .notNull()
       .references(() => cards.id, { onDelete: 'cascade' }),
-    grade: integer('grade').$type<0 | 1 | 2 | 3>().notNull(),
+    grade: integer('grade').$type<Grade>().notNull(),
     reviewedAt: integer('reviewed_at').notNull(),
     newInterval: integer('new_interval').notNull(),
   },

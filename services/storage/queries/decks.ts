@@ -1,0 +1,102 @@
+import { and, asc, eq, gt, inArray, lte, type SQL, sql } from 'drizzle-orm';
+
+import { CARD_STAGES, type CardStage } from '@/lib/cards/card';
+import type { DeckFields } from '@/lib/cards/deck';
+import type { SubjectFields } from '@/lib/subjects/subject';
+import type { Connection } from '@/services/interfaces/database';
+import { cards, type Deck, decks } from '@/services/storage/schema/cards';
+import { subjects } from '@/services/storage/schema/subjects';
+
+export type DeckWithSubject = DeckFields & { id: string; subject: SubjectFields | null };
+
+export type DeckSummary = DeckWithSubject & {
+  cardCount: number;
+  stageCounts: Record<CardStage, number>;
+  dueCount: number;
+  /** When the next card that is not yet due falls due. */
+  nextDueAt: number | null;
+};
+
+const DECK_COLUMNS = {
+  id: decks.id,
+  name: decks.name,
+  subjectId: decks.subjectId,
+  subject: { name: subjects.name, color: subjects.color, icon: subjects.icon },
+};
+
+/**
+ * Matches the cards of the `decks` row in the enclosing query. Listing the stages lets SQLite
+ * seek `cards_by_due` by `dueAt`, once for each stage.
+ */
+export function matchDeckCards(
+  condition?: SQL,
+  stages: readonly CardStage[] = CARD_STAGES,
+): SQL | undefined {
+  return and(eq(cards.deckId, decks.id), inArray(cards.stage, stages), condition);
+}
+
+function countDeckCards(condition?: SQL, stages?: CardStage[]): SQL<number> {
+  return sql`(select count(*) from ${cards} where ${matchDeckCards(condition, stages)})`;
+}
+
+/** The earliest `dueAt` after `now` in the `decks` row of the enclosing query. */
+export function selectNextDueAt(now: number): SQL<number | null> {
+  return sql`(select min(${cards.dueAt}) from ${cards} where ${matchDeckCards(gt(cards.dueAt, now))})`;
+}
+
+/** All decks, oldest first. */
+export function listDecks(connection: Connection): Promise<DeckWithSubject[]> {
+  return connection
+    .select(DECK_COLUMNS)
+    .from(decks)
+    .leftJoin(subjects, eq(subjects.id, decks.subjectId))
+    .orderBy(asc(decks.createdAt));
+}
+
+/** All decks, oldest first, or only the one with `deckId`. */
+export async function listDeckSummaries(
+  connection: Connection,
+  now: number,
+  deckId?: string,
+): Promise<DeckSummary[]> {
+  const rows = await connection
+    .select({
+      ...DECK_COLUMNS,
+      stageCounts: {
+        learned: countDeckCards(undefined, ['learned']),
+        learning: countDeckCards(undefined, ['learning']),
+        new: countDeckCards(undefined, ['new']),
+      },
+      dueCount: countDeckCards(lte(cards.dueAt, now)),
+      nextDueAt: selectNextDueAt(now),
+    })
+    .from(decks)
+    .leftJoin(subjects, eq(subjects.id, decks.subjectId))
+    .where(deckId === undefined ? undefined : eq(decks.id, deckId))
+    .orderBy(asc(decks.createdAt));
+  return rows.map((row) => ({
+    ...row,
+    cardCount: CARD_STAGES.reduce((sum, stage) => sum + row.stageCounts[stage], 0),
+  }));
+}
+
+export function countDecks(connection: Connection): Promise<number> {
+  return connection.$count(decks);
+}
+
+export async function insertDeck(connection: Connection, deck: Deck): Promise<void> {
+  await connection.insert(decks).values(deck);
+}
+
+export async function updateDeck(
+  connection: Connection,
+  deckId: string,
+  fields: DeckFields,
+): Promise<void> {
+  await connection.update(decks).set(fields).where(eq(decks.id, deckId));
+}
+
+/** Foreign keys delete its cards and their review logs. */
+export async function deleteDeckRow(connection: Connection, deckId: string): Promise<void> {
+  await connection.delete(decks).where(eq(decks.id, deckId));
+}
