@@ -7,7 +7,8 @@ CREATE TABLE `achievements` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `achievements_code_unique` ON `achievements` (`code`);--> statement-breakpoint
 CREATE TABLE `cards` (
-	`id` text PRIMARY KEY NOT NULL,
+	`position` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
 	`deck_id` text NOT NULL,
 	`front` text NOT NULL,
 	`back` text NOT NULL,
@@ -18,10 +19,13 @@ CREATE TABLE `cards` (
 	`lapses` integer DEFAULT 0 NOT NULL,
 	`due_at` integer NOT NULL,
 	`created_at` integer NOT NULL,
+	`stage` text GENERATED ALWAYS AS (case when reps = 0 and lapses = 0 then 'new' when interval_days < 21 then 'learning' else 'learned' end) VIRTUAL NOT NULL,
 	FOREIGN KEY (`deck_id`) REFERENCES `decks`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `cards_by_deck` ON `cards` (`deck_id`,`due_at`);--> statement-breakpoint
+CREATE UNIQUE INDEX `cards_id_unique` ON `cards` (`id`);--> statement-breakpoint
+CREATE INDEX `cards_by_deck` ON `cards` (`deck_id`);--> statement-breakpoint
+CREATE INDEX `cards_by_due` ON `cards` (`deck_id`,`stage`,`due_at`);--> statement-breakpoint
 CREATE TABLE `decks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
