@@ -12,7 +12,7 @@ type Props = { title: string; message: string; isRetrying?: boolean; onRetry: ()
 /** Shown in place of the whole app, so it uses neither navigation nor stored data. */
 export function FailurePage({ title, message, isRetrying, onRetry }: Props): ReactNode {
   return (
-    <Page variant="tab">
+    <Page variant="root">
       <EmptyState icon={TriangleAlert} title={title} message={message}>
         <ActionButton label="Retry" isBusy={isRetrying} onPress={onRetry} />
         <AppText selectable variant="caption" color="textSecondary" isCentered>

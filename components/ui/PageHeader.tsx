@@ -11,8 +11,8 @@ import { goBack } from './navigation';
 import { usePageLayout } from './use-page-layout';
 
 export type PageHeaderProps = {
-  /** `tab` has a large title; `pushed` has a Back button; `modal` has a Close button. */
-  variant?: 'tab' | 'pushed' | 'modal';
+  /** `tab` and `root` have a large title; `pushed` has a Back button; `modal` has a Close button. */
+  variant?: 'tab' | 'root' | 'pushed' | 'modal';
   title?: string;
   actions?: ReactNode;
   onBack?: () => void;
@@ -25,7 +25,7 @@ export function PageHeader({
   onBack = goBack,
 }: PageHeaderProps): ReactNode {
   const { columnStyle, topInset } = usePageLayout();
-  const isTab = variant === 'tab';
+  const hasLargeTitle = variant === 'tab' || variant === 'root';
   return (
     <View style={[styles.header, columnStyle, { paddingTop: topInset }]}>
       {variant === 'pushed' && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
@@ -34,8 +34,8 @@ export function PageHeader({
         {title !== undefined && (
           <AppText
             role="heading"
-            variant={isTab ? 'title' : 'headline'}
-            isCentered={!isTab}
+            variant={hasLargeTitle ? 'title' : 'headline'}
+            isCentered={!hasLargeTitle}
             numberOfLines={1}
             maxFontSizeMultiplier={1.4}
           >

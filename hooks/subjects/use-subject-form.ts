@@ -16,7 +16,7 @@ type SubjectFormOptions = {
   onSaved: (subjectId: string) => void;
 };
 
-type SubjectForm = {
+export type SubjectForm = {
   fields: SubjectFields;
   nameError: string | null;
   hasChanges: boolean;

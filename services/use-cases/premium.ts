@@ -1,6 +1,7 @@
 import type { StoreEntitlement } from '@/lib/premium/entitlement';
 import { SECOND_MS } from '@/lib/time/units';
 import { BillingError, type BillingProduct } from '@/services/interfaces/billing';
+import type { Connection } from '@/services/interfaces/database';
 import { readEntitlement, writeEntitlement } from '@/services/storage/queries/entitlement';
 import type { Services } from '@/services/types';
 
@@ -8,41 +9,35 @@ const STORE_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** Rejects with `timeout` when the store is slow. Its late answer is then discarded. */
 function waitForStore<Result>(request: Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timeoutId = setTimeout(() => reject(new BillingError('timeout')), STORE_TIMEOUT_MS);
-    request
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timeoutId))
-      .catch(reject);
+  let timeoutId: ReturnType<typeof setTimeout>;
+  const timeout = new Promise<never>((_, reject) => {
+    timeoutId = setTimeout(() => reject(new BillingError('timeout')), STORE_TIMEOUT_MS);
+  });
+  return Promise.race([request, timeout]).finally(() => clearTimeout(timeoutId));
+}
+
+async function cacheAnswer(
+  connection: Connection,
+  answer: StoreEntitlement,
+  now: number,
+): Promise<void> {
+  // A store may forget a lapsed plan; keeping its details lets More say that Premium has ended.
+  const lapsedPlan = answer.premium ? null : await readEntitlement(connection);
+  await writeEntitlement(connection, {
+    premium: answer.premium,
+    productId: answer.productId ?? lapsedPlan?.productId ?? null,
+    expiresAt: answer.expiresAt ?? lapsedPlan?.expiresAt ?? null,
+    lastCheckedAt: now,
   });
 }
 
-/** Stores the store's answer, unless a request that started later has already been stored. */
-async function storeAnswer(
+async function completeTransaction(
   { database, clock }: Services,
   request: Promise<StoreEntitlement>,
-  canBeSuperseded = false,
 ): Promise<boolean> {
-  const requestedAt = clock.now();
   const answer = await waitForStore(request);
-  return database.write(async (connection) => {
-    const cached = await readEntitlement(connection);
-    const now = clock.now();
-    const wasUpdatedMeanwhile =
-      cached !== null && cached.lastCheckedAt > requestedAt && cached.lastCheckedAt <= now;
-    if (canBeSuperseded && wasUpdatedMeanwhile) return cached.premium;
-
-    await writeEntitlement(connection, {
-      premium: answer.premium,
-      // A store forgets a lapsed plan; keeping it lets More say that Premium has ended.
-      productId: answer.productId ?? cached?.productId ?? null,
-      expiresAt: answer.premium
-        ? answer.expiresAt
-        : (answer.expiresAt ?? cached?.expiresAt ?? null),
-      lastCheckedAt: now,
-    });
-    return answer.premium;
-  });
+  await database.write((connection) => cacheAnswer(connection, answer, clock.now()));
+  return answer.premium;
 }
 
 export function loadProducts({ billing }: Services): Promise<BillingProduct[]> {
@@ -51,20 +46,29 @@ export function loadProducts({ billing }: Services): Promise<BillingProduct[]> {
 
 /** Resolves to whether the purchase granted Premium; it may instead await approval. */
 export function purchasePremium(services: Services, productId: string): Promise<boolean> {
-  return storeAnswer(services, services.billing.purchase(productId));
+  return completeTransaction(services, services.billing.purchase(productId));
 }
 
 /** Resolves to whether the store account has Premium. */
 export function restorePurchases(services: Services): Promise<boolean> {
-  return storeAnswer(services, services.billing.restore());
+  return completeTransaction(services, services.billing.restore());
 }
 
 /** Asks the store for the current entitlement. While it cannot answer, the cached one stands. */
-export async function refreshEntitlement(services: Services): Promise<void> {
+export async function refreshEntitlement({ billing, database, clock }: Services): Promise<void> {
+  const cachedBefore = await database.read(readEntitlement);
+  let answer: StoreEntitlement;
   try {
-    // The purchase sheet backgrounds the app, so this check can overlap the purchase itself.
-    await storeAnswer(services, services.billing.getEntitlement(), true);
+    answer = await waitForStore(billing.getEntitlement());
   } catch (error) {
-    if (!(error instanceof BillingError)) throw error;
+    if (error instanceof BillingError) return;
+    throw error;
   }
+
+  await database.write(async (connection) => {
+    // Returning from the store's sheet starts a check, whose answer can predate the purchase.
+    const cached = await readEntitlement(connection);
+    const wasGrantedMeanwhile = cached?.premium && cached.expiresAt !== cachedBefore?.expiresAt;
+    if (!wasGrantedMeanwhile) await cacheAnswer(connection, answer, clock.now());
+  });
 }
