@@ -4,7 +4,7 @@
  */
 const NAMES_BY_MEANING = {
   front:
-    'front q question term word expression prompt phrase vocab vocabulary kanji hanzi concept country side1 sidea field1 column1 vorderseite frage begriff wort vokabel recto terme mot anverso frente pregunta termino palabra pergunta termo palavra fronte domanda termine parola voorkant vraag woord przod pytanie słowo otazka slovo soru kelime вопрос слово термин 表面 質問 問題 単語 用語 正面 问题 单词 앞면 질문 단어 سؤال السؤال كلمة الكلمة',
+    'front q question term word expression prompt phrase vocab vocabulary kanji hanzi concept abbreviation acronym country side1 sidea field1 column1 vorderseite frage begriff wort vokabel recto terme mot anverso frente pregunta termino palabra pergunta termo palavra fronte domanda termine parola voorkant vraag woord przod pytanie słowo otazka slovo soru kelime вопрос слово термин 表面 質問 問題 単語 用語 正面 问题 单词 앞면 질문 단어 سؤال السؤال كلمة الكلمة',
   back: 'back a answer definition meaning translation response explanation description capital side2 sideb field2 column2 ruckseite rueckseite antwort bedeutung ubersetzung verso reponse traduction reverso dorso respuesta definicion significado traduccion resposta definicao traducao retro risposta definizione significato traduzione achterkant antwoord betekenis vertaling tył odpowiedz tłumaczenie odpoved preklad cevap anlam ответ перевод определение значение 裏面 答え 解答 意味 定義 背面 答案 意思 释义 뒷면 답 정답 뜻 의미 جواب الجواب معنى المعنى',
   index: '# id guid no nr num number numero nummer index',
   deck: 'deck stapel mazo paquet',
@@ -31,7 +31,7 @@ const NAMES_BY_MEANING = {
   hindi: 'hindi',
 };
 
-const FILLER_WORDS = ['card', 'text', 'side', 'name', 'of', 'the', 'in'];
+const FILLER_WORDS = ['card', 'text', 'side', 'name', 'key', 'correct', 'of', 'the', 'in'];
 const MAX_NAME_LENGTH = 40;
 
 let meaningsByName: Map<string, string> | undefined;

@@ -1,3 +1,5 @@
+import { removeListMarkers } from './notes';
+
 /** The `#key:value` lines of an Anki export, or Excel's `sep=` line, and the text below them. */
 export type Directives = {
   body: string;
@@ -69,7 +71,7 @@ export function readDirectives(source: string): Directives {
     }
   }
   if (![...values.keys()].some((key) => ANKI_KEY_PATTERN.test(key))) {
-    return { body: text, lineCount: 0, isAnki: false, metadataColumns };
+    return { body: removeListMarkers(text), lineCount: 0, isAnki: false, metadataColumns };
   }
 
   for (const kind of METADATA_KINDS) {

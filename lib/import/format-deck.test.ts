@@ -1,9 +1,23 @@
 import fc from 'fast-check';
 
-import { formatDeck } from './format-deck';
+import { formatCardRows, formatDeckHeader, getExportFileName } from './format-deck';
 import { parseCards } from './parse-cards';
+import type { CardText } from './types';
 
-describe('formatDeck', () => {
+function formatDeck(deckName: string, cards: CardText[]) {
+  return formatDeckHeader(deckName) + formatCardRows(cards);
+}
+
+it.each([
+  ['Cell biology', 'Cell biology.txt'],
+  ['../C#: 100% I/O?', 'C 100 I O.txt'],
+  ['???', 'Deck.txt'],
+  ['𠮷'.repeat(80), `${'𠮷'.repeat(60)}.txt`],
+])('names the export of %s', (deckName, expectedFileName) => {
+  expect(getExportFileName(deckName)).toBe(expectedFileName);
+});
+
+describe('an exported deck', () => {
   it('writes Anki directives and one row for each card', () => {
     expect(formatDeck('C basics', [{ front: '#if', back: 'say "a"\nb' }])).toBe(
       '#separator:tab\n#html:false\n#notetype:Basic\n#deck:C basics\n#columns:Front\tBack\n"#if"\t"say ""a""\nb"\n',

@@ -23,6 +23,11 @@ function isHeaderRow(row: Row): boolean {
   );
 }
 
+/** In Google Translate's export, each row starts with the names of the two languages. */
+function repeatsInNextRow(rows: Row[], index: number): boolean {
+  return rows[index]?.cells.slice(0, 2).join() === rows[index + 1]?.cells.slice(0, 2).join();
+}
+
 function isLoneCell(row: Row): boolean {
   return countFilledCells(row) === 1 && listClozeNumbers(row.cells.join('')).length === 0;
 }
@@ -54,7 +59,11 @@ function followsTitles(rows: Row[], index: number): boolean {
 export function findHeading(rows: Row[], hasHeaderRow: boolean | undefined): Heading {
   const candidates = rows.slice(0, MAX_TITLE_ROWS + 1);
   const headerIndex = candidates.findIndex(
-    (row, index) => hasHeaderRow !== false && isHeaderRow(row) && followsTitles(rows, index),
+    (row, index) =>
+      hasHeaderRow !== false &&
+      isHeaderRow(row) &&
+      !repeatsInNextRow(rows, index) &&
+      followsTitles(rows, index),
   );
   if (headerIndex !== -1) {
     return { titleRows: rows.slice(0, headerIndex), headerRow: rows[headerIndex] };

@@ -6,6 +6,7 @@ export type ImportProblem =
   | { code: 'binary_file'; kind: BinaryKind }
   | { code: 'unsupported_encoding'; encoding: string }
   | { code: 'wrong_encoding'; encoding: string; line: number }
+  | { code: 'link' }
   | { code: 'unknown_separator' }
   | { code: 'malformed_quotes'; line: number }
   | { code: 'ambiguous_quotes'; line: number };

@@ -47,7 +47,14 @@ function detectFreeText(rows: Row[], { separator, hasQuoting }: Dialect): boolea
     ({ cells }) => cells.slice(1).filter((cell) => !cell.startsWith(' ')).length,
   );
   const isSpacedTable = isUniform && splitRows.length > 1 && !unspacedCounts.includes(1);
-  return !isSpacedTable && unspacedCounts.every((count) => count <= 1);
+  const tableRowCount = unspacedCounts.filter((count) => count > 1).length;
+  // One `1,000` among definitions such as `a pet, loyal` does not make a third column.
+  const sentenceRowCount = isUniform
+    ? 0
+    : splitRows.filter(({ cells }, index) => cells.length > 2 && unspacedCounts[index] === 1)
+        .length;
+  const hasPairs = widths.has(2);
+  return !isSpacedTable && tableRowCount <= (hasPairs ? sentenceRowCount : 0);
 }
 
 function isNumbering(rows: Row[], column: number): boolean {
@@ -57,7 +64,13 @@ function isNumbering(rows: Row[], column: number): boolean {
   return !numbers.includes(NaN) && stepCount * 2 >= numbers.length;
 }
 
-/** Returns the columns that can be a side, without unnamed empty columns and a leading row number. */
+/** Whether every column up to `column` repeats one value, such as a topic or a language. */
+function isConstantPrefix(rows: Row[], column: number): boolean {
+  const prefixes = new Set(rows.map(({ cells }) => cells.slice(0, column).join()));
+  return rows.length >= MIN_UNIFORM_ROW_COUNT && prefixes.size === 1;
+}
+
+/** Returns the columns that can be a side, without unnamed empty columns and leading labels. */
 function listSideColumns(rows: Row[], columns: ColumnPreview[], meanings: string[][]): number[] {
   const filledColumns = columns.flatMap(({ sample }, index) =>
     sample || /front|back/.test(meanings[index]?.join() ?? '') ? [index + 1] : [],
@@ -69,7 +82,8 @@ function listSideColumns(rows: Row[], columns: ColumnPreview[], meanings: string
   const sideColumns = filledColumns.filter(
     (column) =>
       !['index', 'deck', 'extra'].includes(meanings[column - 1]?.join() ?? '') &&
-      !(column === firstColumn && isNumbering(rows, column)),
+      !(column === firstColumn && isNumbering(rows, column)) &&
+      !isConstantPrefix(rows, column),
   );
   return [sideColumns, filledColumns].find(({ length }) => length >= 2) ?? [1, 2];
 }
@@ -126,9 +140,10 @@ export function detectLayout(
 
   function chooseColumn(meaning: string, excludedColumn: number | undefined): number {
     const candidates = sideColumns.filter((column) => column !== excludedColumn);
-    return (
-      candidates.find((column) => meanings[column - 1]?.includes(meaning)) ?? candidates[0] ?? 1
-    );
+    const namedColumns = candidates.filter((column) => meanings[column - 1]?.includes(meaning));
+    // Beside `Answer`, a column named `A` is an option of a multiple-choice question.
+    const wordColumn = namedColumns.find((column) => getCell(names, column).length > 1);
+    return wordColumn ?? namedColumns[0] ?? candidates[0] ?? 1;
   }
 
   const frontColumn = options.frontColumn ?? chooseColumn('front', options.backColumn);

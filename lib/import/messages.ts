@@ -1,27 +1,12 @@
+import { formatNumber } from '@/lib/text/format-count';
+
 import type { BinaryKind, ImportProblem } from './import-error';
 import { MAX_IMPORT_CARDS, MAX_IMPORT_MEGABYTES, MAX_SIDE_LENGTH } from './limits';
 import type { SkipReason } from './types';
 
 export type ImportErrorMessage = { title: string; body: string };
 
-export const ENCODING_CHOICES: readonly { value: string; label: string }[] = [
-  { value: 'utf-8', label: 'Unicode (UTF-8)' },
-  { value: 'windows-1252', label: 'Western European (Windows)' },
-  { value: 'macintosh', label: 'Western European (Mac)' },
-  { value: 'windows-1250', label: 'Central European' },
-  { value: 'windows-1251', label: 'Cyrillic' },
-  { value: 'windows-1253', label: 'Greek' },
-  { value: 'windows-1254', label: 'Turkish' },
-  { value: 'windows-1255', label: 'Hebrew' },
-  { value: 'windows-1256', label: 'Arabic' },
-  { value: 'windows-1257', label: 'Baltic' },
-  { value: 'windows-1258', label: 'Vietnamese' },
-  { value: 'windows-874', label: 'Thai' },
-  { value: 'utf-16le', label: 'Unicode (UTF-16 LE)' },
-  { value: 'utf-16be', label: 'Unicode (UTF-16 BE)' },
-];
-
-const SIDE_LIMIT = `${MAX_SIDE_LENGTH.toLocaleString('en-US')} characters`;
+const SIDE_LIMIT = `${formatNumber(MAX_SIDE_LENGTH)} characters`;
 
 export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
   header_row: 'Header row',
@@ -76,7 +61,7 @@ export function getImportErrorMessage(problem: ImportProblem): ImportErrorMessag
     case 'too_many_cards':
       return {
         title: 'This has too many cards',
-        body: `The limit is ${MAX_IMPORT_CARDS.toLocaleString('en-US')} cards. ${SPLIT_ADVICE}`,
+        body: `The limit is ${formatNumber(MAX_IMPORT_CARDS)} cards. ${SPLIT_ADVICE}`,
       };
     case 'binary_file':
       return BINARY_FILE_MESSAGES[problem.kind];
@@ -89,6 +74,11 @@ export function getImportErrorMessage(problem: ImportProblem): ImportErrorMessag
       return {
         title: 'Some letters can’t be read',
         body: `Line ${problem.line} doesn’t match the chosen text encoding. Choose the encoding for the file’s language. For Chinese, Japanese or Korean, save the file again as “CSV UTF-8”.`,
+      };
+    case 'link':
+      return {
+        title: 'This is a link',
+        body: 'Switchback works offline, so it needs the cards themselves. Open the link, export or copy the cards as text, and paste that here.',
       };
     case 'unknown_separator':
       return {

@@ -81,6 +81,15 @@ describe('equivalent files', () => {
     ['semicolons between cards', 'uno,one;dos,two;'],
     ['a Markdown table', '| Term | Meaning |\n|---|:--|\n| uno | one |\n| dos | two |'],
     ['a code fence', '```csv\nuno,one\ndos,two\n```\n'],
+    ['mixed dashes', 'uno - one\ndos – two'],
+    ['arrows', 'uno => one\ndos => two'],
+    ['unspaced colons', 'uno:one\ndos:two'],
+    ['bullets from a word processor', '•\tuno - one\n•\tdos - two'],
+    ['a numbered Markdown list', '1. **uno**: one\n2. **dos:** two'],
+    ['Q and A labels', 'Q: uno\nA: one\n\nQ: dos\nA: two'],
+    ['labels below a title', 'Week 3\n\nFront: uno\nBack: one\nFront: dos\nBack: two'],
+    ['each side on its own line', 'uno\none\n\ndos\ntwo\n'],
+    ['multiple-choice options', 'Question,A,B,Correct answer\nuno,x,one,one\ndos,y,two,two'],
     ['a stray NUL', 'u\0no,one\ndos,two'],
   ])('reads a file with %s', (_, text) => {
     expect(parsePairs(text)).toEqual(['uno→one', 'dos→two']);
@@ -105,6 +114,12 @@ describe('headers and columns', () => {
 
   it('does not replace an empty answer column with another column', () => {
     expect(parsePairs('Word,Meaning,Source\nuno,,book')).toEqual([]);
+  });
+
+  it('passes over leading columns that repeat one value', () => {
+    expect(
+      parsePairs('Spanish,English,uno,one\nSpanish,English,dos,two\nSpanish,English,sol,sun'),
+    ).toEqual(['uno→one', 'dos→two', 'sol→sun']);
   });
 
   it('obeys hasHeaderRow', () => {
@@ -140,6 +155,10 @@ describe('unquoted text', () => {
     ],
     ['"To be" speech\tHamlet\nb\tc', ['"To be" speech→Hamlet', 'b→c']],
     ['"Carpe diem"\tseize the day', ['"Carpe diem"→seize the day']],
+    ['a,b, c\nd,e\nf,1,000', ['a→b, c', 'd→e', 'f→1,000']],
+    ['1. Fall - wer\n2. Fall - wessen', ['1. Fall→wer', '2. Fall→wessen']],
+    ['a,"b\n- c: d\n- e: f\n- g: h"', ['a→b\n- c: d\n- e: f\n- g: h']],
+    ['Q: a\tb\nc\td', ['Q: a→b', 'c→d']],
     ['a\t"open\nb\tc', ['a→"open', 'b→c']],
   ])('keeps the punctuation of %j', (text, expectedPairs) => {
     expect(parsePairs(text)).toEqual(expectedPairs);
@@ -162,6 +181,21 @@ describe('unquoted text', () => {
 
   it('keeps quote marks as text when hasQuoting is false', () => {
     expect(parsePairs('c,"d\ne,f', { hasQuoting: false })).toEqual(['c→"d', 'e→f']);
+  });
+
+  it('counts the lines that may continue a definition', () => {
+    expect(parseCardText('Week 3\na\tb\nc\nd\te').extraLineCount).toBe(1);
+  });
+
+  it('joins those lines to the card above when joinsExtraLines is true', () => {
+    expect(parsePairs('a\tb\nc\n\nd\ne\tf\ng\n', { joinsExtraLines: true })).toEqual([
+      'a→b\nc\n\nd',
+      'e→f\ng',
+    ]);
+  });
+
+  it('refuses a link to a set', () => {
+    expect(() => parseCardText('https://example.com/12/biology\n')).toThrow('"code":"link"');
   });
 
   it('removes NUL from pasted text', () => {

@@ -4,21 +4,21 @@ import { BASIC_NOTE_TYPE } from './format-deck';
 import { ImportError } from './import-error';
 import { detectLayout, getCell, joinFreeText, type Layout } from './layout';
 import { MAX_IMPORT_CARDS } from './limits';
+import { joinExtraLines } from './notes';
 import { hasLiteralQuotes, spansCardLines } from './quotes';
 import { isBlankRow, readRowBatches } from './read-rows';
 import { readText } from './read-text';
+import { runSteps, type Steps } from './run-steps';
 import { detectDialect } from './separators';
 import type { Dialect, ParseOptions, ParseResult, Row, SkipReason } from './types';
 
-/** Yields the progress, from 0 to 1, after each short step. */
-export type ParseSteps = Generator<number, ParseResult, void>;
-
 const DEFAULT_ENCODING = 'utf-8';
+const MAX_EXCERPT_LENGTH = 100;
 const SAMPLE_ROW_COUNT = 1000;
 /** A spreadsheet can append a million blank rows; listing all of them would exhaust memory. */
 const MAX_LISTED_BLANK_ROWS = 10_000;
 
-function* readSampleRows(directives: Directives, dialect: Dialect): Generator<number, Row[], void> {
+function* readSampleRows(directives: Directives, dialect: Dialect): Steps<Row[]> {
   const sampleRows: Row[] = [];
   for (const { rows } of readRowBatches(directives, dialect)) {
     for (const row of rows) {
@@ -37,15 +37,22 @@ function findNonCardReason(row: Row, { headerRow, titleRows }: Layout): SkipReas
   return titleRows.some(({ index }) => index === row.index) ? 'title_row' : undefined;
 }
 
-function* parseRows(directives: Directives, dialect: Dialect, options: ParseOptions): ParseSteps {
+function* parseRows(
+  directives: Directives,
+  dialect: Dialect,
+  options: ParseOptions,
+): Steps<ParseResult> {
   const sampleRows = yield* readSampleRows(directives, dialect);
   const layout = detectLayout(sampleRows, directives, dialect, options);
   const { frontColumn, backColumn, isHtml } = layout;
+  const { joinsExtraLines = false } = options;
   const result: ParseResult = {
     cards: [],
     cardLines: [],
     cardDeckNames: [],
     skippedRows: [],
+    skippedRowExcerpts: [],
+    extraLineCount: 0,
     appliedOptions: {
       ...dialect,
       encoding: options.encoding ?? DEFAULT_ENCODING,
@@ -53,12 +60,26 @@ function* parseRows(directives: Directives, dialect: Dialect, options: ParseOpti
       backColumn,
       hasHeaderRow: layout.headerRow !== undefined,
       isHtml,
+      joinsExtraLines,
     },
     columns: layout.columns,
     droppedMedia: { imageCount: 0, soundCount: 0 },
   };
   const mayBeUnquoted =
-    dialect.hasQuoting && options.hasQuoting === undefined && !directives.isAnki;
+    dialect.hasQuoting &&
+    options.hasQuoting === undefined &&
+    !directives.isAnki &&
+    !joinsExtraLines;
+
+  function skipRow({ line, cells }: Row, reason: SkipReason): void {
+    const sides = [getCell(cells, frontColumn), getCell(cells, backColumn)];
+    const text = sides.filter(Boolean).join(' · ') || cells.join(' ').trim();
+    result.skippedRows.push({ line, reason });
+    result.skippedRowExcerpts.push(text.slice(0, MAX_EXCERPT_LENGTH));
+    if (reason === 'empty_back' && cells.length === 1 && result.cards.length > 0) {
+      result.extraLineCount += 1;
+    }
+  }
 
   function addCards(row: Row): void {
     const { line } = row;
@@ -74,7 +95,7 @@ function* parseRows(directives: Directives, dialect: Dialect, options: ParseOpti
     const previousCardCount = result.cards.length;
     for (const outcome of outcomes) {
       if (typeof outcome === 'string') {
-        result.skippedRows.push({ line, reason: outcome });
+        skipRow(row, outcome);
       } else {
         result.cards.push(outcome);
         result.cardLines.push(line);
@@ -87,13 +108,14 @@ function* parseRows(directives: Directives, dialect: Dialect, options: ParseOpti
     }
   }
 
-  for (const { rows, progress } of readRowBatches(directives, dialect)) {
+  const batches = readRowBatches(directives, dialect);
+  for (const { rows, progress } of joinsExtraLines ? joinExtraLines(batches) : batches) {
     for (const row of rows) {
       const reason = findNonCardReason(row, layout);
       if (!reason) {
         addCards(row);
       } else if (reason !== 'blank_row' || result.skippedRows.length < MAX_LISTED_BLANK_ROWS) {
-        result.skippedRows.push({ line: row.line, reason });
+        skipRow(row, reason);
       }
     }
     const skippedCardCount = result.skippedRows.length - MAX_LISTED_BLANK_ROWS;
@@ -112,7 +134,7 @@ function* parseRows(directives: Directives, dialect: Dialect, options: ParseOpti
 export function* parseCardsInSteps(
   source: Uint8Array | string,
   options: ParseOptions = {},
-): ParseSteps {
+): Steps<ParseResult> {
   const directives = readDirectives(readText(source, options.encoding ?? DEFAULT_ENCODING));
   const dialect = detectDialect(directives, options);
   try {
@@ -127,12 +149,6 @@ export function* parseCardsInSteps(
     if (!isUnquotedText) throw error;
     return yield* parseRows(directives, { ...dialect, hasQuoting: false }, options);
   }
-}
-
-function runSteps(steps: ParseSteps): ParseResult {
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
 }
 
 /** Parses the bytes of a file. Duplicates are kept. Throws `ImportError`. */

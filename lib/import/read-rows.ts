@@ -3,10 +3,8 @@ import Papa from 'papaparse';
 import { countLineBreaks } from './count-line-breaks';
 import type { Directives } from './directives';
 import { ImportError } from './import-error';
-import type { Dialect, Row } from './types';
-
-/** `progress` is the fraction of the text that has been read, from 0 to 1. */
-export type RowBatch = { rows: Row[]; progress: number };
+import { splitUnquotedRow } from './notes';
+import type { Dialect, Row, RowBatch } from './types';
 
 type Position = { offset: number; line: number; rowIndex: number };
 
@@ -70,7 +68,8 @@ function readUnquotedRows(
     if (!isTrailingWhitespace) {
       const line = position.line + countLineBreaks(text.slice(0, Math.max(0, text.search(/\S/))));
       const isComment = isAnki && text[0] === '#';
-      rows.push({ index: position.rowIndex++, line, cells: text.split(separator), isComment });
+      const cells = splitUnquotedRow(text, separator);
+      rows.push({ index: position.rowIndex++, line, cells, isComment });
     }
     position.line += countLineBreaks(text) + countLineBreaks(rowSeparator);
     position.offset = end + rowSeparator.length;
@@ -80,6 +79,9 @@ function readUnquotedRows(
 
 export function* readRowBatches(directives: Directives, dialect: Dialect): Generator<RowBatch> {
   const position: Position = { offset: 0, line: directives.lineCount + 1, rowIndex: 0 };
+  // A label such as `Q:` that separates rows also precedes the first one.
+  const label = dialect.rowSeparator.startsWith('\n') ? dialect.rowSeparator.trim() : '';
+  if (directives.body.startsWith(label)) position.offset = label.length;
   let length = BATCH_LENGTH;
   while (position.offset < directives.body.length) {
     const rows = dialect.hasQuoting

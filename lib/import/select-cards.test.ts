@@ -1,4 +1,5 @@
 import { parseCardText } from './parse-cards';
+import { runSteps } from './run-steps';
 import { listSourceDecks, selectNewCards } from './select-cards';
 
 const TWO_DECKS = 'Deck,Front,Back\nVerbs,ir,go\nNouns,sol,sun\nVerbs,sol,sun';
@@ -15,22 +16,24 @@ describe('listSourceDecks', () => {
 describe('selectNewCards', () => {
   it('reports duplicates among the other skipped rows, by line', () => {
     const result = parseCardText('ir,go\nsol,sun\nmar,\nsol,sun');
-    expect(selectNewCards(result, [{ front: 'ir', back: 'go' }])).toEqual({
+    expect(runSteps(selectNewCards(result, [{ front: 'ir', back: 'go' }]))).toEqual({
       cards: [{ front: 'sol', back: 'sun' }],
       skippedRows: [
-        { line: 1, reason: 'duplicate_in_deck' },
-        { line: 3, reason: 'empty_back' },
-        { line: 4, reason: 'duplicate_in_file' },
+        { line: 1, reason: 'duplicate_in_deck', excerpt: 'ir' },
+        { line: 3, reason: 'empty_back', excerpt: 'mar' },
+        { line: 4, reason: 'duplicate_in_file', excerpt: 'sol' },
       ],
     });
   });
 
   it('keeps a card that shares only its front', () => {
-    expect(selectNewCards(parseCardText('banco,bank\nbanco,bench'), []).cards).toHaveLength(2);
+    expect(
+      runSteps(selectNewCards(parseCardText('banco,bank\nbanco,bench'), [])).cards,
+    ).toHaveLength(2);
   });
 
   it('ignores the cards of decks that are not selected', () => {
-    expect(selectNewCards(parseCardText(TWO_DECKS), [], ['Verbs']).cards).toEqual([
+    expect(runSteps(selectNewCards(parseCardText(TWO_DECKS), [], ['Verbs'])).cards).toEqual([
       { front: 'ir', back: 'go' },
       { front: 'sol', back: 'sun' },
     ]);

@@ -1,9 +1,14 @@
-import type { CardText, ParseResult, SkippedRow } from './types';
+import type { Steps } from './run-steps';
+import type { CardText, ParseResult, SkippedRow, SkipReason } from './types';
 
 /** `name` is null for the cards that the source assigns to no deck. */
 export type SourceDeck = { name: string | null; cardCount: number };
 
-export type CardSelection = { cards: CardText[]; skippedRows: SkippedRow[] };
+export type DescribedSkippedRow = SkippedRow & { excerpt: string };
+
+export type CardSelection = { cards: CardText[]; skippedRows: DescribedSkippedRow[] };
+
+const CARDS_PER_STEP = 1000;
 
 /** Returns the decks that the source names, in order of first appearance. */
 export function listSourceDecks({ cardDeckNames }: ParseResult): SourceDeck[] {
@@ -22,29 +27,32 @@ function getCardKey({ front, back }: CardText): string {
  * equal those of an earlier card or one in `existingCards`. The returned `skippedRows` holds the
  * parser's skipped rows and the duplicates, ordered by line.
  */
-export function selectNewCards(
+export function* selectNewCards(
   result: ParseResult,
   existingCards: readonly CardText[],
   deckNames?: readonly (string | null)[],
-): CardSelection {
+): Steps<CardSelection> {
   const selectedDeckNames = deckNames && new Set(deckNames);
-  const existingKeys = new Set(existingCards.map(getCardKey));
-  const selectedKeys = new Set<string>();
+  const reasonsByKey = new Map<string, SkipReason>(
+    existingCards.map((card) => [getCardKey(card), 'duplicate_in_deck']),
+  );
   const cards: CardText[] = [];
-  const skippedRows = [...result.skippedRows];
+  const skippedRows = result.skippedRows.map((row, index) => ({
+    ...row,
+    excerpt: result.skippedRowExcerpts[index] ?? '',
+  }));
 
-  result.cards.forEach((card, index) => {
-    if (selectedDeckNames && !selectedDeckNames.has(result.cardDeckNames[index] ?? null)) return;
+  for (const [index, card] of result.cards.entries()) {
+    if (index > 0 && index % CARDS_PER_STEP === 0) yield index / result.cards.length;
+    if (selectedDeckNames && !selectedDeckNames.has(result.cardDeckNames[index] ?? null)) continue;
     const key = getCardKey(card);
-    const line = result.cardLines[index] ?? 0;
-    if (existingKeys.has(key)) {
-      skippedRows.push({ line, reason: 'duplicate_in_deck' });
-    } else if (selectedKeys.has(key)) {
-      skippedRows.push({ line, reason: 'duplicate_in_file' });
+    const reason = reasonsByKey.get(key);
+    if (reason) {
+      skippedRows.push({ line: result.cardLines[index] ?? 0, reason, excerpt: card.front });
     } else {
-      selectedKeys.add(key);
+      reasonsByKey.set(key, 'duplicate_in_file');
       cards.push(card);
     }
-  });
+  }
   return { cards, skippedRows: skippedRows.sort((first, second) => first.line - second.line) };
 }

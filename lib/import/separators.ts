@@ -1,12 +1,32 @@
 import type { Directives } from './directives';
 import { ImportError } from './import-error';
+import { detectLabelledDialect, isPairOfLines } from './notes';
 import { hasOnlyQuotations, QUOTED_FIELD_PATTERN } from './quotes';
 import type { Dialect, ParseOptions } from './types';
 
 /** Each list is in order of preference. */
 const TABLE_SEPARATORS = ['\t', ';', '|', ','];
-const TYPED_SEPARATORS = [' - ', ' – ', ' — ', ' = ', ' :: ', ' → ', ' -> ', ': ', '=', '：', '，'];
+const TYPED_SEPARATORS = [
+  ' - ',
+  ' – ',
+  ' — ',
+  ' = ',
+  ' :: ',
+  ' → ',
+  ' -> ',
+  ' => ',
+  ': ',
+  '- ',
+  '—',
+  '::',
+  '=',
+  ':',
+  '：',
+  '，',
+];
 const CLOZE_MARKER_PATTERN = /\{\{c\d[^{}"\n]*\}\}/g;
+const LINK_PATTERN = /^\s*https?:\/\/[^\s,;|]+\s*$/;
+const MIN_LINE_PAIR_SHARE = 0.75;
 const SAMPLE_LENGTH = 32_768;
 const SAMPLE_LINE_COUNT = 200;
 /** A lone line with more cells than this holds many cards, not one card with extra columns. */
@@ -88,8 +108,24 @@ function detectRowSeparator(text: string, separator: string | undefined): string
   return cardCount >= 2 && cardCount > rows.length / 2 ? ';' : '\n';
 }
 
+/** Detects typed notes in which one card takes several lines. */
+function detectMultilineDialect(text: string): Dialect | undefined {
+  const blocks = sampleRows(text, '\n\n');
+  const hasLinePairs =
+    blocks.length > 1 && blocks.filter(isPairOfLines).length > blocks.length * MIN_LINE_PAIR_SHARE;
+  return (
+    detectLabelledDialect(sampleRows(text, '\n')) ??
+    (hasLinePairs ? { separator: '\n', rowSeparator: '\n\n', hasQuoting: false } : undefined)
+  );
+}
+
 export function detectDialect(directives: Directives, options: ParseOptions): Dialect {
   const { body, isAnki } = directives;
+  if (LINK_PATTERN.test(body)) throw new ImportError({ code: 'link' });
+  const isUndeclared = directives.lineCount === 0 && !options.separator && !options.rowSeparator;
+  const multilineDialect = isUndeclared ? detectMultilineDialect(body) : undefined;
+  if (multilineDialect) return multilineDialect;
+
   const chosenSeparator = unescapeSeparator(options.separator);
   const rowSeparator =
     unescapeSeparator(options.rowSeparator) ??

@@ -25,12 +25,17 @@ export type ParseOptions = {
   backColumn?: number;
   hasHeaderRow?: boolean;
   isHtml?: boolean;
+  /** Whether a line without a separator continues the card above it. False by default. */
+  joinsExtraLines?: boolean;
 };
 
 export type Dialect = Required<Pick<ParseOptions, 'separator' | 'rowSeparator' | 'hasQuoting'>>;
 
 /** `index` counts every row, blank ones included; several rows can share a `line`. */
 export type Row = { index: number; line: number; cells: string[]; isComment: boolean };
+
+/** `progress` is the fraction of the text that has been read, from 0 to 1. */
+export type RowBatch = { rows: Row[]; progress: number };
 
 /** `name` comes from the header; `sample` is the first non-empty value, shortened. */
 export type ColumnPreview = { name: string | null; sample: string };
@@ -44,6 +49,10 @@ export type ParseResult = {
   /** Parallel to `cards`; null where the source names no deck. */
   cardDeckNames: (string | null)[];
   skippedRows: SkippedRow[];
+  /** The start of each skipped row's text; parallel to `skippedRows`. */
+  skippedRowExcerpts: string[];
+  /** Lines without a separator that follow a card, which `joinsExtraLines` would join to it. */
+  extraLineCount: number;
   /** The given options, completed with the detected ones. */
   appliedOptions: Required<ParseOptions>;
   /** Every column of the source; index 0 is column 1. */
