@@ -1,0 +1,43 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BUTTON_HEIGHT, RADIUS } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Panel } from './Panel';
+
+type Props = {
+  icon: LucideIcon;
+  label: string;
+  /** What a screen reader says, when `label` is abbreviated. */
+  spokenLabel?: string;
+  onPress: () => void;
+};
+
+/** A link to another screen. Tiles in a row share its width. */
+export function ShortcutTile({ icon, label, spokenLabel = label, onPress }: Props): ReactNode {
+  return (
+    <Panel label={spokenLabel} onPress={onPress} style={styles.tile}>
+      <Icon icon={icon} color="textSecondary" size={18} />
+      <AppText variant="caption" weight="semibold" numberOfLines={2} style={styles.label}>
+        {label}
+      </AppText>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    minHeight: BUTTON_HEIGHT,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    borderRadius: RADIUS.small,
+  },
+  label: { flex: 1, textAlign: 'left' },
+});
