@@ -99,6 +99,23 @@ CREATE TABLE `subjects` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `subjects_name_key_unique` ON `subjects` (`name_key`);--> statement-breakpoint
+CREATE TABLE `timer_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`phase` text NOT NULL,
+	`cycle_session_count` integer NOT NULL,
+	`completed_phase_count` integer NOT NULL,
+	`saved_session_count` integer,
+	`subject_id` text,
+	`started_at` integer,
+	`local_date` text,
+	`local_hour` integer,
+	`planned_min` integer,
+	`actual_min` integer,
+	`resumed_at` integer,
+	`remaining_ms` integer,
+	FOREIGN KEY (`subject_id`) REFERENCES `subjects`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
 CREATE TABLE `wallpapers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`file_name` text NOT NULL,
