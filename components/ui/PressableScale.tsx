@@ -6,7 +6,7 @@ import { DOUBLE_TAP_INTERVAL_MS, PRESSED_SCALE, SPRING_CONFIG } from '@/constant
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-type Props = Omit<PressableProps, 'style' | 'onPress' | 'onPressIn' | 'onPressOut'> & {
+type Props = Omit<PressableProps, 'style' | 'onPress' | 'onPressIn'> & {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   /** Accepts presses in quick succession, as steppers and selectors need. */
@@ -16,6 +16,7 @@ type Props = Omit<PressableProps, 'style' | 'onPress' | 'onPressIn' | 'onPressOu
 /** The base of every control: it shrinks while pressed and treats a double tap as one press. */
 export function PressableScale({
   onPress,
+  onPressOut,
   style,
   isRepeatable,
   ...pressableProps
@@ -37,7 +38,10 @@ export function PressableScale({
       {...pressableProps}
       onPress={handlePress}
       onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING_CONFIG))}
-      onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
+      onPressOut={(event) => {
+        scale.set(withSpring(1, SPRING_CONFIG));
+        onPressOut?.(event);
+      }}
       style={[style, scaleStyle]}
     />
   );
