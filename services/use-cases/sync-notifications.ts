@@ -6,6 +6,8 @@ import type { Preferences } from '@/lib/preferences/preference-schemas';
 import type { Connection } from '@/services/interfaces/database';
 import type { Services } from '@/services/types';
 
+import { planTimerNotifications } from './plan-timer-notifications';
+
 /** Derives one feature's upcoming notifications from stored data. */
 export type NotificationPlanner = (
   connection: Connection,
@@ -13,7 +15,7 @@ export type NotificationPlanner = (
   now: number,
 ) => Promise<PlannedNotification[]>;
 
-const NOTIFICATION_PLANNERS: NotificationPlanner[] = [];
+const NOTIFICATION_PLANNERS: NotificationPlanner[] = [planTimerNotifications];
 
 async function rebuildNotifications({
   database,
