@@ -2,7 +2,6 @@
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { writeFileSync } from 'node:fs';
 
-
 const MIGRATIONS_DIRECTORY = 'services/storage/migrations';
 
 const statementsByMigration = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map(

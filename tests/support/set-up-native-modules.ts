@@ -21,6 +21,6 @@ jest.dontMock('react-native-reanimated');
 jest.requireActual<{ setUpTests: () => void }>('react-native-reanimated').setUpTests();
 
 afterEach(() => {
-  if (jest.isMockFunction(console.error)) console.error.mockRestore();
+  if (jest.isMockFunction(console.error)) jest.mocked(console.error).mockRestore();
   jest.useRealTimers();
 });

@@ -1,0 +1,118 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactNode, useState } from 'react';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
+import { useProducts, type useStoreActions } from '@/hooks/premium/use-store';
+import { FREE_DECK_COUNT, type PaywallReason } from '@/lib/premium/limits';
+import { BillingError, type BillingProduct } from '@/services/interfaces/billing';
+
+import { PaywallPage } from './PaywallPage';
+import { PERIOD_TEXT, PlanPicker } from './PlanPicker';
+
+type Props = { reason: string | undefined; store: ReturnType<typeof useStoreActions> };
+
+const REASON_TEXT: Record<PaywallReason, string> = {
+  decks: `You’ve used your ${FREE_DECK_COUNT} free decks.`,
+  wallpapers: 'You’ve used your free wallpaper.',
+  clockThemes: 'That clock theme comes with Premium.',
+  sounds: 'That sound comes with Premium.',
+  stats: 'Months and deeper stats come with Premium.',
+};
+
+const STORE_PROBLEMS = {
+  offline: {
+    icon: WifiOff,
+    title: 'Connect to buy',
+    message: 'Buying needs the internet. Everything else in Switchback works without it.',
+  },
+  unavailable: {
+    icon: CircleAlert,
+    title: 'Purchases aren’t available',
+    message: 'This version of Switchback can’t sell Premium. The free plan works as usual.',
+  },
+  failed: {
+    icon: CircleAlert,
+    title: 'Couldn’t load prices',
+    message: 'The store isn’t answering right now. Try again in a moment.',
+  },
+};
+
+function getStoreProblem({
+  data,
+  isError,
+}: ReturnType<typeof useProducts>): keyof typeof STORE_PROBLEMS | null {
+  if (data instanceof BillingError)
+    return data.code === 'offline' || data.code === 'unavailable' ? data.code : 'failed';
+  return isError || data?.length === 0 ? 'failed' : null;
+}
+
+export function PremiumOffer({ reason, store }: Props): ReactNode {
+  const productsQuery = useProducts();
+  const [selectedPeriod, setSelectedPeriod] = useState<BillingProduct['period']>('yearly');
+  const problem = getStoreProblem(productsQuery);
+  const products = Array.isArray(productsQuery.data) ? productsQuery.data : undefined;
+  const product = products?.find(({ period }) => period === selectedPeriod) ?? products?.[0];
+  const subtitle =
+    Object.entries(REASON_TEXT).find(([key]) => key === reason)?.[1] ??
+    'Everything you need to reach the summit.';
+
+  if (problem !== null) {
+    const retryButton = (
+      <ActionButton
+        label="Retry"
+        isBusy={productsQuery.isFetching}
+        onPress={() => productsQuery.refetch()}
+      />
+    );
+    return (
+      <PaywallPage
+        title="Switchback Premium"
+        subtitle={subtitle}
+        footer={problem !== 'unavailable' && retryButton}
+      >
+        <Notice {...STORE_PROBLEMS[problem]} />
+      </PaywallPage>
+    );
+  }
+
+  return (
+    <PaywallPage
+      title="Switchback Premium"
+      subtitle={subtitle}
+      footer={
+        <>
+          <ActionButton
+            label={
+              product
+                ? `Buy for ${product.price} ${PERIOD_TEXT[product.period].unit}`
+                : 'Loading prices'
+            }
+            isBusy={!product || store.isBuying}
+            isDisabled={store.isRestoring}
+            onPress={() => product && store.buyProduct(product.id)}
+          />
+          <ActionButton
+            label="Restore purchases"
+            variant="plain"
+            isBusy={store.isRestoring}
+            isDisabled={store.isBuying}
+            onPress={store.restorePurchases}
+            style={{ marginVertical: -6 }}
+          />
+          <AppText variant="footnote" color="textSecondary" isCentered maxFontSizeMultiplier={1.4}>
+            Renews until you cancel in your store account.
+          </AppText>
+        </>
+      }
+    >
+      <PlanPicker
+        products={products}
+        selectedPeriod={product?.period ?? selectedPeriod}
+        onSelect={setSelectedPeriod}
+      />
+    </PaywallPage>
+  );
+}

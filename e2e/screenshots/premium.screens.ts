@@ -1,0 +1,58 @@
+import { captureScreen } from '@/e2e/support/capture-screen';
+import { openApp, openEmptyApp, pressControl, test } from '@/e2e/support/test';
+
+const BUY_YEARLY = 'Buy for $19.99 a year';
+
+test('Paywall: offer, nothing to restore and success', async ({ page }) => {
+  await openEmptyApp(page, '/paywall?reason=decks');
+  await captureScreen(page, 'paywall-offer');
+
+  await pressControl(page, 'Restore purchases');
+  await captureScreen(page, 'paywall-nothing-to-restore');
+
+  await pressControl(page, BUY_YEARLY);
+  await captureScreen(page, 'paywall-success');
+});
+
+for (const mode of ['offline', 'unavailable']) {
+  test(`Paywall: store ${mode}`, async ({ page }) => {
+    await openEmptyApp(page, `/paywall?store=${mode}`);
+    await captureScreen(page, `paywall-${mode}`);
+  });
+}
+
+for (const mode of ['refuse', 'cancel']) {
+  test(`Paywall: store in ${mode} mode`, async ({ page }) => {
+    await openEmptyApp(page, `/paywall?reason=sounds&store=${mode}`);
+    await pressControl(page, BUY_YEARLY);
+    await captureScreen(page, `paywall-${mode}`);
+  });
+}
+
+test('Paywall: slow store', async ({ page }) => {
+  await openEmptyApp(page, '/paywall?reason=stats&store=slow');
+  await captureScreen(page, 'paywall-loading');
+
+  await pressControl(page, BUY_YEARLY);
+  await captureScreen(page, 'paywall-buying');
+
+  await page.clock.fastForward(30_000);
+  await captureScreen(page, 'paywall-timeout');
+});
+
+test('Paywall: already Premium', async ({ page }) => {
+  await openEmptyApp(page, '/paywall?premium=1');
+  await captureScreen(page, 'paywall-already-premium');
+});
+
+test('More, support and privacy', async ({ page }) => {
+  await openApp(page, '/more?data=sample');
+  await captureScreen(page, 'more');
+
+  await pressControl(page, 'Contact support');
+  await captureScreen(page, 'more-support');
+
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Privacy');
+  await captureScreen(page, 'more-privacy');
+});
