@@ -1,46 +1,23 @@
-import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { type AudioPlayer, createAudioPlayer } from 'expo-audio';
 
 import chimeAsset from '@/assets/sounds/chime.wav';
-import type { SoundId } from '@/lib/sounds/sound-preference';
 import type { Audio } from '@/services/interfaces/audio';
 
-export function createDeviceAudio(): Audio {
-  const listeners = new Set<() => void>();
-  let chimePlayer: AudioPlayer | undefined;
-  let ambientPlayer: AudioPlayer | undefined;
-  let loadedSoundId: SoundId | null = null;
+import { createAmbientAudio } from './ambient-audio';
+import { setInterruptionMode } from './audio-mode';
 
-  return {
-    playChime: async () => {
-      chimePlayer ??= createAudioPlayer(chimeAsset);
-      await chimePlayer.seekTo(0);
-      chimePlayer.play();
-    },
-    playAmbient: async (soundId, volume) => {
-      await setAudioModeAsync({
-        playsInSilentMode: true,
-        shouldPlayInBackground: true,
-        interruptionMode: 'doNotMix',
-      });
-      if (!ambientPlayer) {
-        ambientPlayer = createAudioPlayer();
-        ambientPlayer.addListener('playbackStatusUpdate', () =>
-          listeners.forEach((notify) => notify()),
-        );
-      }
-      loadedSoundId = soundId;
-      ambientPlayer.loop = true;
-      ambientPlayer.volume = volume;
-      ambientPlayer.play();
-    },
-    stopAmbient: async () => ambientPlayer?.pause(),
-    setAmbientVolume: (volume) => {
-      if (ambientPlayer) ambientPlayer.volume = volume;
-    },
-    getPlayingSoundId: () => (ambientPlayer?.playing ? loadedSoundId : null),
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
+/** Call once per process: its players are never released. */
+export function createDeviceAudio(): Audio {
+  const ambientAudio = createAmbientAudio();
+  let chimePlayer: AudioPlayer | undefined;
+
+  async function playChime(): Promise<void> {
+    // Both players share one mode, and the lock-screen controls of an ambient sound need `doNotMix`.
+    if (ambientAudio.getPlayingSoundId() === null) await setInterruptionMode('mixWithOthers');
+    chimePlayer ??= createAudioPlayer(chimeAsset);
+    await chimePlayer.seekTo(0);
+    chimePlayer.play();
+  }
+
+  return { ...ambientAudio, playChime };
 }

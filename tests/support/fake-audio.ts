@@ -20,8 +20,8 @@ export function createFakeAudio() {
       setPlayingSoundId(soundId);
     },
     stopAmbient: async () => setPlayingSoundId(null),
-    setAmbientVolume: (volume) => {
-      state.volume = volume;
+    setAmbientVolume: (soundId, volume) => {
+      if (soundId === state.playingSoundId) state.volume = volume;
     },
     getPlayingSoundId: () => state.playingSoundId,
     subscribe: (listener) => {
