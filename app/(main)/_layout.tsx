@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 
 import { useStackOptions } from '@/components/shell/use-stack-options';
 import { useEntitlementRefresh } from '@/hooks/premium/use-entitlement-refresh';
+import { useSoundFallback } from '@/hooks/sounds/use-sound-fallback';
 
 // A deep link opens its screen above the tabs, so Back always has somewhere to go.
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function MainLayout(): ReactNode {
   useEntitlementRefresh();
+  useSoundFallback();
   return <Stack screenOptions={useStackOptions()} />;
 }
