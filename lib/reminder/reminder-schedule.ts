@@ -22,6 +22,11 @@ export function formatReminderTime(
   return formatTimeOfDay(toTimestamp(FORMAT_DATE, hour, minute), uses24HourClock);
 }
 
+/** "18" or "6 pm". */
+export function formatReminderHour(hour: number, uses24HourClock: boolean): string {
+  return formatReminderTime({ hour, minute: 0 }, uses24HourClock).replace(':00', '');
+}
+
 /** The reminders still to come within REMINDER_DAY_COUNT days, except on `studyDates`. */
 export function createReminderNotifications(
   { hour, minute }: ReminderTime,
