@@ -1,38 +1,39 @@
+import { type CardSides, MAX_CARD_SIDE_LENGTH } from '@/lib/cards/card';
+
 import { countCharacters } from '@/lib/text/count-characters';
 
 import { listClozeNumbers, renderCloze } from './cloze';
 import { convertHtmlToText, type SideContent } from './html';
-import { MAX_SIDE_LENGTH } from './limits';
-import type { CardText, MediaCounts, SkipReason } from './types';
+import type { MediaCounts, SkipReason } from './types';
 
 /** One outcome for a plain note, and one for each number of a cloze note. */
-export type NoteOutcomes = MediaCounts & { outcomes: (CardText | SkipReason)[] };
+export type NoteOutcomes = MediaCounts & { outcomes: (CardSides | SkipReason)[] };
 
 type NoteFormat = { isHtml: boolean; allowsCloze: boolean };
 
 /** Rendering takes time in proportion to this length times the count of cloze numbers. */
-const MAX_CLOZE_SOURCE_LENGTH = MAX_SIDE_LENGTH * 10;
+const MAX_CLOZE_SOURCE_LENGTH = MAX_CARD_SIDE_LENGTH * 10;
 const IMAGE_OCCLUSION_PREFIX = 'image-occlusion:';
 
-function readSide(cell: string, side: keyof CardText, isHtml: boolean): SideContent {
+function readSide(cell: string, side: keyof CardSides, isHtml: boolean): SideContent {
   return isHtml ? convertHtmlToText(cell, side) : { text: cell, imageCount: 0, soundCount: 0 };
 }
 
-function findEmptyReason(content: SideContent, side: keyof CardText): SkipReason | undefined {
+function findEmptyReason(content: SideContent, side: keyof CardSides): SkipReason | undefined {
   if (content.text !== '') return undefined;
   return content.imageCount + content.soundCount > 0 ? `media_only_${side}` : `empty_${side}`;
 }
 
 function isTooLong(text: string): boolean {
-  return text.length > MAX_SIDE_LENGTH && countCharacters(text) > MAX_SIDE_LENGTH;
+  return text.length > MAX_CARD_SIDE_LENGTH && countCharacters(text) > MAX_CARD_SIDE_LENGTH;
 }
 
-function checkLengths(card: CardText): CardText | SkipReason {
+function checkLengths(card: CardSides): CardSides | SkipReason {
   if (isTooLong(card.front)) return 'too_long_front';
   return isTooLong(card.back) ? 'too_long_back' : card;
 }
 
-function buildClozeCards(note: SideContent, extraText: string): (CardText | SkipReason)[] {
+function buildClozeCards(note: SideContent, extraText: string): (CardSides | SkipReason)[] {
   const numbers = listClozeNumbers(note.text);
   if (numbers.length === 0) return [];
   if (note.text.length > MAX_CLOZE_SOURCE_LENGTH) return ['too_long_front'];
@@ -49,7 +50,7 @@ function buildClozeCards(note: SideContent, extraText: string): (CardText | Skip
 }
 
 /** `cells` holds the trimmed front and back cells of one row. */
-export function buildCards(cells: CardText, { isHtml, allowsCloze }: NoteFormat): NoteOutcomes {
+export function buildCards(cells: CardSides, { isHtml, allowsCloze }: NoteFormat): NoteOutcomes {
   const front = readSide(cells.front, 'front', isHtml);
   const back = readSide(cells.back, 'back', isHtml);
   const outcomes = allowsCloze ? buildClozeCards(front, back.text) : [];

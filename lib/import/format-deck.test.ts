@@ -1,10 +1,11 @@
+import type { CardSides } from '@/lib/cards/card';
+
 import fc from 'fast-check';
 
 import { formatCardRows, formatDeckHeader, getExportFileName } from './format-deck';
 import { parseCards } from './parse-cards';
-import type { CardText } from './types';
 
-function formatDeck(deckName: string, cards: CardText[]) {
+function formatDeck(deckName: string, cards: CardSides[]) {
   return formatDeckHeader(deckName) + formatCardRows(cards);
 }
 

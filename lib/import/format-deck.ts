@@ -1,6 +1,6 @@
-import Papa from 'papaparse';
+import type { CardSides } from '@/lib/cards/card';
 
-import type { CardText } from './types';
+import Papa from 'papaparse';
 
 /** Anki's note type for a plain front and back, in which cloze markers are ordinary text. */
 export const BASIC_NOTE_TYPE = 'Basic';
@@ -26,7 +26,7 @@ export function formatDeckHeader(deckName: string): string {
 }
 
 /** Formats cards as tab-separated rows that Anki reads and `parseCards` restores unchanged. */
-export function formatCardRows(cards: readonly CardText[]): string {
+export function formatCardRows(cards: readonly CardSides[]): string {
   const rows = Papa.unparse(
     cards.map(({ front, back }) => [escapeFormula(front), escapeFormula(back)]),
     // Anki reads a row that starts with an unquoted `#` as a comment. A spreadsheet that splits at

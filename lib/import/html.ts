@@ -1,6 +1,8 @@
+import type { CardSides } from '@/lib/cards/card';
+
 import { Parser } from 'htmlparser2';
 
-import type { CardText, MediaCounts } from './types';
+import type { MediaCounts } from './types';
 
 export type SideContent = MediaCounts & { text: string };
 
@@ -28,7 +30,7 @@ export function detectHtml(cells: string[]): boolean {
   );
 }
 
-function removeTags(html: string, side: keyof CardText): SideContent {
+function removeTags(html: string, side: keyof CardSides): SideContent {
   let content: SideContent = { text: '', imageCount: 0, soundCount: 0 };
   let isAtLineStart = true;
   let isTextHidden = false;
@@ -65,7 +67,7 @@ function removeTags(html: string, side: keyof CardText): SideContent {
   return content;
 }
 
-export function convertHtmlToText(html: string, side: keyof CardText): SideContent {
+export function convertHtmlToText(html: string, side: keyof CardSides): SideContent {
   const content = /[<&]/.test(html)
     ? removeTags(html, side)
     : { text: html, imageCount: 0, soundCount: 0 };

@@ -1,4 +1,3 @@
 export const MAX_IMPORT_MEGABYTES = 20;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 export const MAX_IMPORT_CARDS = 100_000;
-export const MAX_SIDE_LENGTH = 1000;

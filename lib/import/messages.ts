@@ -1,12 +1,14 @@
+import { MAX_CARD_SIDE_LENGTH } from '@/lib/cards/card';
+
 import { formatNumber } from '@/lib/text/format-count';
 
 import type { BinaryKind, ImportProblem } from './import-error';
-import { MAX_IMPORT_CARDS, MAX_IMPORT_MEGABYTES, MAX_SIDE_LENGTH } from './limits';
+import { MAX_IMPORT_CARDS, MAX_IMPORT_MEGABYTES } from './limits';
 import type { SkipReason } from './types';
 
 export type ImportErrorMessage = { title: string; body: string };
 
-const SIDE_LIMIT = `${formatNumber(MAX_SIDE_LENGTH)} characters`;
+const SIDE_LIMIT = `${formatNumber(MAX_CARD_SIDE_LENGTH)} characters`;
 
 export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
   header_row: 'Header row',

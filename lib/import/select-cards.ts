@@ -1,12 +1,14 @@
+import type { CardSides } from '@/lib/cards/card';
+
 import type { Steps } from './run-steps';
-import type { CardText, ParseResult, SkippedRow, SkipReason } from './types';
+import type { ParseResult, SkippedRow, SkipReason } from './types';
 
 /** `name` is null for the cards that the source assigns to no deck. */
 export type SourceDeck = { name: string | null; cardCount: number };
 
 export type DescribedSkippedRow = SkippedRow & { excerpt: string };
 
-export type CardSelection = { cards: CardText[]; skippedRows: DescribedSkippedRow[] };
+export type CardSelection = { cards: CardSides[]; skippedRows: DescribedSkippedRow[] };
 
 const CARDS_PER_STEP = 1000;
 
@@ -18,7 +20,7 @@ export function listSourceDecks({ cardDeckNames }: ParseResult): SourceDeck[] {
 }
 
 /** No card contains NUL, so the key is unambiguous. */
-function getCardKey({ front, back }: CardText): string {
+function getCardKey({ front, back }: CardSides): string {
   return `${front}\0${back}`;
 }
 
@@ -29,14 +31,14 @@ function getCardKey({ front, back }: CardText): string {
  */
 export function* selectNewCards(
   result: ParseResult,
-  existingCards: readonly CardText[],
+  existingCards: readonly CardSides[],
   deckNames?: readonly (string | null)[],
 ): Steps<CardSelection> {
   const selectedDeckNames = deckNames && new Set(deckNames);
   const reasonsByKey = new Map<string, SkipReason>(
     existingCards.map((card) => [getCardKey(card), 'duplicate_in_deck']),
   );
-  const cards: CardText[] = [];
+  const cards: CardSides[] = [];
   const skippedRows = result.skippedRows.map((row, index) => ({
     ...row,
     excerpt: result.skippedRowExcerpts[index] ?? '',

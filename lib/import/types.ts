@@ -1,11 +1,11 @@
-export type CardText = { front: string; back: string };
+import type { CardSides } from '@/lib/cards/card';
 
 export type SkipReason =
   | 'header_row'
   | 'title_row'
   | 'blank_row'
   | 'comment'
-  | `${'empty' | 'media_only' | 'too_long'}_${keyof CardText}`
+  | `${'empty' | 'media_only' | 'too_long'}_${keyof CardSides}`
   | 'duplicate_in_deck'
   | 'duplicate_in_file';
 
@@ -43,7 +43,7 @@ export type ColumnPreview = { name: string | null; sample: string };
 export type MediaCounts = { imageCount: number; soundCount: number };
 
 export type ParseResult = {
-  cards: CardText[];
+  cards: CardSides[];
   /** Parallel to `cards`. */
   cardLines: number[];
   /** Parallel to `cards`; null where the source names no deck. */

@@ -1,0 +1,107 @@
+import type { CardSides } from '@/lib/cards/card';
+import { findEncodingSample } from '@/lib/import/encodings';
+import { ImportError, type ImportProblem } from '@/lib/import/import-error';
+import { parseCardsInSteps } from '@/lib/import/parse-cards';
+import { assertByteCount } from '@/lib/import/read-text';
+import { runStepsAsync, type TaskControls, throwIfAborted } from '@/lib/import/run-steps';
+import {
+  type CardSelection,
+  listSourceDecks,
+  selectNewCards,
+  type SourceDeck,
+} from '@/lib/import/select-cards';
+import type { ParseOptions, ParseResult } from '@/lib/import/types';
+import type { Database } from '@/services/interfaces/database';
+import type { PickedFile } from '@/services/interfaces/files';
+import { readDeckSides } from '@/services/storage/queries/read-deck-sides';
+import type { Services } from '@/services/types';
+
+/** A file, or pasted text. */
+export type ImportSource = PickedFile | string;
+
+export type PreviewSettings = {
+  /** Only the options that the user changed; the others are detected. */
+  options: ParseOptions;
+  /** The existing deck whose cards count as duplicates. */
+  deckId: string | null;
+  /** The source decks to merge; all of them when omitted. */
+  deckNames?: SourceDeck['name'][];
+};
+
+export type ImportPreview = CardSelection &
+  Pick<ParseResult, 'appliedOptions' | 'columns' | 'droppedMedia' | 'extraLineCount'> & {
+    sourceDecks: SourceDeck[];
+  };
+
+export type PreviewOutcome = {
+  /** Null for pasted text, which has no encoding. */
+  encodingSample: Uint8Array | null;
+} & ({ preview: ImportPreview; problem: null } | { preview: null; problem: ImportProblem });
+
+/** The share of the progress bar that parsing takes; finding duplicates takes the rest. */
+const PARSE_SHARE = 0.8;
+
+async function readSource(source: ImportSource): Promise<Uint8Array | string> {
+  if (typeof source === 'string') return source;
+  assertByteCount(source.byteCount);
+  return source.readBytes(0, source.byteCount);
+}
+
+/** Keeps only the deck's cards that share a front with `parsedCards`. */
+async function listCandidateDuplicates(
+  database: Database,
+  deckId: string,
+  parsedCards: CardSides[],
+  signal: AbortSignal | undefined,
+): Promise<CardSides[]> {
+  const fronts = new Set(parsedCards.map(({ front }) => front));
+  const candidates: CardSides[] = [];
+  await readDeckSides(database, deckId, (page) => {
+    throwIfAborted(signal);
+    candidates.push(...page.filter(({ front }) => fronts.has(front)));
+  });
+  return candidates;
+}
+
+/** Works out what an import would add and skip, or why it cannot run. Saves nothing. */
+export async function previewImport(
+  { database }: Services,
+  {
+    source,
+    options,
+    deckId,
+    deckNames,
+    signal,
+    onProgress,
+  }: PreviewSettings & TaskControls & { source: ImportSource },
+): Promise<PreviewOutcome> {
+  let encodingSample: Uint8Array | null = null;
+  try {
+    const content = await readSource(source);
+    if (typeof content !== 'string') encodingSample = findEncodingSample(content);
+    const result = await runStepsAsync(parseCardsInSteps(content, options), {
+      signal,
+      onProgress: (progress) => onProgress?.(progress * PARSE_SHARE),
+    });
+    const existingCards =
+      deckId === null ? [] : await listCandidateDuplicates(database, deckId, result.cards, signal);
+    const selection = await runStepsAsync(selectNewCards(result, existingCards, deckNames), {
+      signal,
+      onProgress: (progress) => onProgress?.(PARSE_SHARE + progress * (1 - PARSE_SHARE)),
+    });
+    const { appliedOptions, columns, droppedMedia, extraLineCount } = result;
+    const sourceDecks = listSourceDecks(result);
+    const preview = {
+      ...selection,
+      appliedOptions,
+      columns,
+      droppedMedia,
+      extraLineCount,
+      sourceDecks,
+    };
+    return { encodingSample, preview, problem: null };
+  } catch (error) {
+    if (!(error instanceof ImportError)) throw error;
+    return { encodingSample, preview: null, problem: error.problem };
+  }
+}
