@@ -12,6 +12,8 @@ export type PermissionReason = { title: string; message: string };
 type NotificationPermissionFlow = {
   /** True once the permission is known not to be granted. It is read again on foreground. */
   isDisabled: boolean;
+  /** Whether `enableNotifications` shows the system prompt instead of opening Settings. */
+  canPrompt: boolean;
   /**
    * If the system can still prompt, shows `reason` and then the prompt. Resolves to whether the
    * permission is granted, and never rejects.
@@ -64,6 +66,7 @@ export function useNotificationPermission(): NotificationPermissionFlow {
 
   return {
     isDisabled: data?.granted === false,
+    canPrompt: data?.canAskAgain === true,
     requestPermission: (reason) => explainAndPrompt(reason).catch(reportPermissionFailure),
     enableNotifications: () => void promptOrOpenSettings().catch(reportPermissionFailure),
   };

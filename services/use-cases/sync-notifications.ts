@@ -6,6 +6,8 @@ import type { Preferences } from '@/lib/preferences/preference-schemas';
 import type { Connection } from '@/services/interfaces/database';
 import type { Services } from '@/services/types';
 
+import { planLetterNotifications } from './plan-letter-notifications';
+import { planReminderNotifications } from './plan-reminder-notifications';
 import { planTimerNotifications } from './plan-timer-notifications';
 
 /** Derives one feature's upcoming notifications from stored data. */
@@ -15,7 +17,11 @@ export type NotificationPlanner = (
   now: number,
 ) => Promise<PlannedNotification[]>;
 
-const NOTIFICATION_PLANNERS: NotificationPlanner[] = [planTimerNotifications];
+const NOTIFICATION_PLANNERS: NotificationPlanner[] = [
+  planTimerNotifications,
+  planLetterNotifications,
+  planReminderNotifications,
+];
 
 async function rebuildNotifications({
   database,
