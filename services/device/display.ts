@@ -20,6 +20,7 @@ export function createDeviceDisplay(): Display {
     },
     setKeepAwake: (isEnabled) =>
       isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+    // app.json sets portrait from launch. A Stack `orientation` option would override this lock.
     setRotationAllowed: (isAllowed) =>
       lockAsync(isAllowed ? OrientationLock.DEFAULT : OrientationLock.PORTRAIT_UP),
   };
