@@ -5,7 +5,7 @@ import { FailurePage } from '@/components/shell/FailurePage';
 import { useStackOptions } from '@/components/shell/use-stack-options';
 import { ConfirmationProvider } from '@/components/ui/ConfirmationProvider';
 import { SheetProvider } from '@/components/ui/SheetProvider';
-import { ToastOutlet } from '@/components/ui/ToastOutlet';
+import { ToastProvider } from '@/components/ui/ToastProvider';
 import { useDataRefresh } from '@/hooks/use-data-refresh';
 import { usePreference } from '@/hooks/use-preference';
 
@@ -26,17 +26,18 @@ export default function RootLayout(): ReactNode {
 
   return (
     <ConfirmationProvider>
-      <SheetProvider>
-        <Stack screenOptions={getStackOptions}>
-          <Stack.Protected guard={onboarded}>
-            <Stack.Screen name="(main)" />
-          </Stack.Protected>
-          <Stack.Protected guard={!onboarded}>
-            <Stack.Screen name="onboarding" />
-          </Stack.Protected>
-        </Stack>
-      </SheetProvider>
-      <ToastOutlet />
+      <ToastProvider>
+        <SheetProvider>
+          <Stack screenOptions={getStackOptions}>
+            <Stack.Protected guard={onboarded}>
+              <Stack.Screen name="(main)" />
+            </Stack.Protected>
+            <Stack.Protected guard={!onboarded}>
+              <Stack.Screen name="onboarding" />
+            </Stack.Protected>
+          </Stack>
+        </SheetProvider>
+      </ToastProvider>{' '}
     </ConfirmationProvider>
   );
 }

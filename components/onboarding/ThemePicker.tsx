@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { COLOR_SCHEME_CHOICES } from '@/components/more/color-scheme-choices';
@@ -12,6 +12,8 @@ import { createThemedStyles } from '@/context/ThemeContext';
 import type { ColorSchemePreference } from '@/lib/preferences/preference-schemas';
 
 type Props = { value: ColorSchemePreference; onChange: (value: ColorSchemePreference) => void };
+
+const MAX_TILE_HEIGHT = 104;
 
 const { light, dark } = THEME_COLORS;
 
@@ -58,6 +60,7 @@ function ThemePreview({ colorScheme }: { colorScheme: ColorSchemePreference }): 
 
 export function ThemePicker({ value, onChange }: Props): ReactNode {
   const styles = useStyles();
+  const tileHeight = Math.min(useWindowDimensions().height / 8, MAX_TILE_HEIGHT);
   return (
     <View role="radiogroup" aria-label="Theme" style={styles.row}>
       {COLOR_SCHEME_CHOICES.map((choice) => (
@@ -69,7 +72,7 @@ export function ThemePicker({ value, onChange }: Props): ReactNode {
           style={styles.choice}
         >
           <View style={[styles.ring, choice.value === value && styles.selectedRing]}>
-            <View style={styles.tile}>
+            <View style={[styles.tile, { height: tileHeight }]}>
               <ThemePreview colorScheme={choice.value} />
             </View>
           </View>
@@ -88,7 +91,6 @@ const useStyles = createThemedStyles((colors) => ({
   ring: { padding: 2, borderRadius: RADIUS.small + 4, borderWidth: 2, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.text },
   tile: {
-    height: 104,
     borderRadius: RADIUS.small,
     borderWidth: 1,
     borderColor: colors.border,

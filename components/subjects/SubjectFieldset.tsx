@@ -30,7 +30,7 @@ export function SubjectFieldset({ fields, nameError, onChange }: Props): ReactNo
   const { contentWidth } = usePageLayout();
   const cellSize = Math.min(CELL_SIZE, Math.max(MIN_TOUCH_SIZE, contentWidth / COLUMN_COUNT - 4));
   const cellStyle = { width: cellSize, height: cellSize };
-  const columnGap = Math.floor((contentWidth - COLUMN_COUNT * cellSize) / (COLUMN_COUNT - 1));
+  const columnGap = (contentWidth - COLUMN_COUNT * cellSize - 1) / (COLUMN_COUNT - 1);
 
   return (
     <>
@@ -39,7 +39,7 @@ export function SubjectFieldset({ fields, nameError, onChange }: Props): ReactNo
       </View>
       <TextField
         label="Name"
-        placeholder="Organic Chemistry"
+        placeholder="e.g. Organic Chemistry"
         autoCapitalize="words"
         returnKeyType="done"
         value={fields.name}

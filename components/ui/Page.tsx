@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { TAB_BAR_HEIGHT } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 
+import { PageFooter } from './PageFooter';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { usePageLayout } from './use-page-layout';
 
@@ -21,7 +22,6 @@ type Props = PageHeaderProps & {
   footer?: ReactNode;
 };
 
-const FOOTER_PADDING = 12;
 const CONTENT_END_PADDING = 24;
 
 /** The frame of a screen: header, body and footer, clear of system bars and the tab bar. */
@@ -59,13 +59,9 @@ export function Page({
       {body === 'form' && <KeyboardAwareScrollView bottomOffset={footerHeight} {...scrollProps} />}
       {body === 'fixed' && <View style={[styles.fixedColumn, columnStyle]}>{children}</View>}
       {footer ? (
-        <KeyboardStickyView
-          offset={{ opened: bottomInset - FOOTER_PADDING }}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={[styles.footer, columnStyle, { paddingBottom: bottomInset }]}
-        >
+        <PageFooter height={footerHeight} onHeightChange={setFooterHeight}>
           {footer}
-        </KeyboardStickyView>
+        </PageFooter>
       ) : null}
     </View>
   );
@@ -77,5 +73,4 @@ const useStyles = createThemedStyles((colors) => ({
   scrollContent: { flexGrow: 1 },
   column: { flexGrow: 1, gap: 12, paddingTop: 4 },
   fixedColumn: { flex: 1, gap: 12, paddingTop: 4 },
-  footer: { gap: 8, paddingTop: FOOTER_PADDING, backgroundColor: colors.background },
 }));

@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -45,22 +45,32 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ToastMessage {...props} />,
 };
 
-/** Shows toasts above the tab bar, a page's footer button and the keyboard. */
-export function ToastOutlet(): ReactNode {
+/** The focused page reports its footer's height here, so that a toast never covers the footer. */
+export const FooterHeightContext = createContext<((height: number) => void) | null>(null);
+
+type Props = { children: ReactNode };
+
+/** Shows toasts above the tab bar, a page's footer and the keyboard. */
+export function ToastProvider({ children }: Props): ReactNode {
+  const styles = useStyles();
   const { bottomInset } = usePageLayout();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = Math.max(footerHeight, bottomInset + TAB_BAR_HEIGHT + 12);
   return (
-    <KeyboardStickyView pointerEvents="box-none" style={StyleSheet.absoluteFill}>
-      <Toast
-        config={TOAST_CONFIG}
-        position="bottom"
-        avoidKeyboard={false}
-        bottomOffset={bottomInset + TAB_BAR_HEIGHT + 12}
-      />
-    </KeyboardStickyView>
+    <FooterHeightContext value={setFooterHeight}>
+      {children}
+      <KeyboardStickyView pointerEvents="box-none" style={[styles.outlet, { paddingBottom }]}>
+        <View style={styles.toastArea}>
+          <Toast config={TOAST_CONFIG} position="bottom" avoidKeyboard={false} bottomOffset={0} />
+        </View>
+      </KeyboardStickyView>
+    </FooterHeightContext>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  outlet: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  toastArea: { flex: 1, pointerEvents: 'box-none' },
   toast: {
     minHeight: BUTTON_HEIGHT,
     paddingHorizontal: 16,
