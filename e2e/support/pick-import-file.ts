@@ -1,0 +1,12 @@
+import type { Page } from '@playwright/test';
+
+import { pressControl } from './test';
+
+/** Answers the import screen's file picker. */
+export async function pickImportFile(page: Page, name: string, content: string | Buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressControl(page, 'Choose a file');
+  await (
+    await fileChooser
+  ).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+}

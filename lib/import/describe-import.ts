@@ -1,0 +1,76 @@
+import { MAX_TITLE_LENGTH } from '@/lib/text/validate-text';
+import { formatCount, formatNumber } from '@/lib/text/format-count';
+
+import type { SourceDeck } from './select-cards';
+import type { DailyPace } from './spread-due-dates';
+import type { MediaCounts, ParseResult } from './types';
+
+export type SeparatorChoice = { value: string; label: string };
+
+export const SIDE_SEPARATOR_CHOICES: SeparatorChoice[] = [
+  { value: '\t', label: 'Tab' },
+  { value: ',', label: 'Comma' },
+  { value: ';', label: 'Semicolon' },
+  { value: '|', label: 'Pipe' },
+  { value: ' - ', label: 'Dash' },
+  { value: '\n', label: 'New line' },
+];
+
+export const ROW_SEPARATOR_CHOICES: SeparatorChoice[] = [
+  { value: '\n', label: 'New line' },
+  { value: '\n\n', label: 'Empty line' },
+  { value: ';', label: 'Semicolon' },
+];
+
+const DEFAULT_DECK_NAME = 'Imported cards';
+
+/** "Comma · Columns 1 and 3 of 5 · HTML". It names the columns whenever some are left out. */
+export function describeFormat({
+  appliedOptions,
+  columns,
+}: Pick<ParseResult, 'appliedOptions' | 'columns'>): string {
+  const { separator, frontColumn, backColumn, isHtml } = appliedOptions;
+  const separatorLabel = SIDE_SEPARATOR_CHOICES.find(({ value }) => value === separator)?.label;
+  const hasOtherColumns = columns.filter(({ sample }) => sample !== '').length > 2;
+  return [
+    separatorLabel ?? `Split at “${separator.trim()}”`,
+    hasOtherColumns && `Columns ${frontColumn} and ${backColumn} of ${columns.length}`,
+    isHtml && 'HTML',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function describeDroppedMedia({ imageCount, soundCount }: MediaCounts): string | undefined {
+  const counts = [
+    imageCount > 0 && formatCount(imageCount, 'image'),
+    soundCount > 0 && formatCount(soundCount, 'sound'),
+  ].filter(Boolean);
+  if (counts.length === 0) return undefined;
+  return `Cards hold text only, so ${counts.join(' and ')} will be left out.`;
+}
+
+export function describePace(cardCount: number, pace: DailyPace): string {
+  if (pace === 'all') return `${formatCount(cardCount, 'card')} ready to review today.`;
+  const dayCount = Math.ceil(cardCount / pace);
+  return `${pace} cards today, and all ${formatNumber(cardCount)} within ${formatCount(dayCount, 'day')}.`;
+}
+
+/** Anki separates the levels of a nested deck with `::`. */
+export function formatSourceDeckName(name: SourceDeck['name']): string {
+  return name?.replaceAll('::', ' › ') ?? 'No deck';
+}
+
+/** The deepest deck that contains all of `deckNames`, or else the file's name. */
+export function suggestDeckName(deckNames: SourceDeck['name'][], fileName = ''): string {
+  const paths = deckNames.map((name) => name?.split('::') ?? []);
+  const commonPath = (paths[0] ?? []).filter((_, depth, firstPath) =>
+    paths.every((path) => path.slice(0, depth + 1).join() === firstPath.slice(0, depth + 1).join()),
+  );
+  // Android's document ids, such as `msf:1042`, are not names.
+  const fileTitle = fileName.includes(':')
+    ? ''
+    : fileName.replace(/\.\w{1,5}$/, '').replaceAll('_', ' ');
+  const name = commonPath.at(-1)?.trim() || fileTitle.trim() || DEFAULT_DECK_NAME;
+  return [...name].slice(0, MAX_TITLE_LENGTH).join('');
+}
