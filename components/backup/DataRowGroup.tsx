@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
 
@@ -23,7 +23,7 @@ export function DataRowGroup(): ReactNode {
         onPress={() => router.navigate('/restore')}
       />
       <ListRow
-        icon={Trash2}
+        icon={Trash}
         title="Delete all data"
         isDestructive
         onPress={() => router.navigate('/delete-data')}

@@ -36,6 +36,9 @@ export const browserFiles: Files = {
         chunks.push(new Blob([bytes.slice()]));
       },
       finish: async () => registerDownload(fileName, new Blob(chunks)),
+      discard: async () => {
+        chunks.length = 0;
+      },
     };
   },
   clearCache: async () => {

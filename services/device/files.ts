@@ -1,42 +1,76 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { File, type FileHandle, FileMode } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { Platform } from 'react-native';
 
-import type { Files } from '@/services/interfaces/files';
+import type { Files, PickedFile } from '@/services/interfaces/files';
 
-function getExportDirectory(): Directory {
-  return new Directory(Paths.cache, 'exports');
-}
+import { createExportCacheFile, createPickedCacheFile, deleteCacheFiles } from './cache-files';
 
-function readFileRange(file: File, offset: number, byteCount: number): Uint8Array {
-  const handle = file.open(FileMode.ReadOnly);
+// iOS returns a temporary copy; Android returns a `content://` URI of the user's own file.
+const IS_PICKED_FILE_A_COPY = Platform.OS === 'ios';
+
+function accessFile<Result>(
+  file: File,
+  mode: FileMode,
+  access: (handle: FileHandle) => Result,
+): Result {
+  const handle = file.open(mode);
   try {
-    handle.offset = offset;
-    return handle.readBytes(byteCount);
+    return access(handle);
   } finally {
     handle.close();
   }
+}
+
+/** Puts a picked file where it can be read at any offset and where `clearCache` deletes it. */
+async function cachePickedFile(file: File): Promise<File> {
+  const cachedFile = createPickedCacheFile();
+  if (IS_PICKED_FILE_A_COPY) {
+    await file.move(cachedFile, { overwrite: true });
+    return cachedFile;
+  }
+  await file.copy(cachedFile, { overwrite: true });
+  // A provider may stream through a pipe, of which `copy` transfers nothing and `bytes` everything.
+  if (cachedFile.size === 0) cachedFile.write(await file.bytes());
+  return cachedFile;
+}
+
+async function openPickedFile(file: File): Promise<PickedFile> {
+  const { name, size } = file;
+  // Android reports an unknown size as 0. With a known size the copy waits for the first read, so
+  // that an oversized file is refused at once.
+  let cachedFile = IS_PICKED_FILE_A_COPY || !size ? await cachePickedFile(file) : null;
+  return {
+    name,
+    byteCount: cachedFile?.size ?? size,
+    readBytes: async (offset, byteCount) => {
+      cachedFile ??= await cachePickedFile(file);
+      return accessFile(cachedFile, FileMode.ReadOnly, (handle) => {
+        handle.offset = offset;
+        return handle.readBytes(byteCount);
+      });
+    },
+  };
 }
 
 export const deviceFiles: Files = {
   pickFile: async () => {
     // Providers label text and zip files inconsistently, so callers check the content instead.
     const { result: file } = await File.pickFileAsync({ mimeTypes: '*/*' });
-    if (file === null) return null;
-    return {
-      name: file.name,
-      byteCount: file.size,
-      readBytes: async (offset, byteCount) => readFileRange(file, offset, byteCount),
-    };
+    return file === null ? null : openPickedFile(file);
   },
   createExportFile: async (fileName) => {
-    const file = new File(getExportDirectory(), fileName);
-    file.create({ intermediates: true, overwrite: true });
+    const file = createExportCacheFile(fileName);
     return {
-      appendBytes: async (bytes) => file.write(bytes, { append: true }),
+      // On a full disk, iOS raises an Objective-C exception in `File.write` with `append`.
+      appendBytes: async (bytes) =>
+        accessFile(file, FileMode.Append, (handle) => handle.writeBytes(bytes)),
       finish: async () => file.uri,
+      discard: async () => file.delete(),
     };
   },
   clearCache: async () => {
-    const directory = getExportDirectory();
-    if (directory.exists) directory.delete();
+    deleteCacheFiles();
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 };

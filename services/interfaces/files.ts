@@ -10,10 +10,12 @@ export type ExportFile = {
   appendBytes: (bytes: Uint8Array) => Promise<void>;
   /** Completes the file and returns its URI for `Sharing`. */
   finish: () => Promise<string>;
+  /** Deletes the incomplete file. */
+  discard: () => Promise<void>;
 };
 
 export type Files = {
-  /** Resolves to null when the user cancels. */
+  /** Resolves to null when the user cancels. The file is readable until the next one is picked. */
   pickFile: () => Promise<PickedFile | null>;
   /** Creates an empty file in the export cache, replacing one of the same name. */
   createExportFile: (fileName: string) => Promise<ExportFile>;
@@ -22,6 +24,6 @@ export type Files = {
 };
 
 export type Sharing = {
-  /** Opens the share sheet. Also resolves when the user cancels. */
+  /** Opens the share sheet. Also resolves when the user cancels. Ignored while one is open. */
   shareFile: (uri: string, mimeType: string) => Promise<void>;
 };

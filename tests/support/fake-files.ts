@@ -27,6 +27,9 @@ export function createFakeFiles() {
           exportsByUri.set(uri, new Uint8Array(Buffer.concat(chunks)));
           return uri;
         },
+        discard: async () => {
+          exportsByUri.delete(uri);
+        },
       };
     },
     clearCache: async () => exportsByUri.clear(),

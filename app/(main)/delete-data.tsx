@@ -1,0 +1,74 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { DataSummary } from '@/components/backup/DataSummary';
+import { ExportOffer } from '@/components/backup/ExportOffer';
+import { TaskProgress } from '@/components/backup/TaskProgress';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { Page } from '@/components/ui/Page';
+import { TextField } from '@/components/ui/TextField';
+import { useColors } from '@/context/ThemeContext';
+import { useDeleteAllData } from '@/hooks/backup/use-delete-all-data';
+import { useExport, useRowCounts } from '@/hooks/backup/use-export';
+import { useIsPremium } from '@/hooks/premium/use-entitlement';
+
+const CONFIRMATION_WORD = 'DELETE';
+
+export default function DeleteDataRoute(): ReactNode {
+  const colors = useColors();
+  const isPremium = useIsPremium();
+  const backupExport = useExport('backup');
+  const deletion = useDeleteAllData();
+  const [typedText, setTypedText] = useState('');
+  const isDeleting = deletion.percent !== null;
+  const isBusy = isDeleting || backupExport.percent !== null;
+
+  function handleDelete(): void {
+    Keyboard.dismiss();
+    deletion.start();
+  }
+
+  return (
+    <Page
+      title="Delete all data"
+      body="form"
+      footer={
+        <TaskProgress label="Exporting" task={backupExport}>
+          <ActionButton
+            label={isDeleting ? 'Deleting…' : 'Delete everything'}
+            variant="danger"
+            isDisabled={typedText.trim() !== CONFIRMATION_WORD}
+            isBusy={isDeleting}
+            onPress={handleDelete}
+          />
+        </TaskProgress>
+      }
+    >
+      <DataSummary
+        icon={Trash}
+        tint={colors.danger}
+        title="This can’t be undone"
+        subtitle="All of this goes, with your settings and drafts"
+        rowCounts={useRowCounts().data}
+      />
+      <ExportOffer onExport={isBusy ? undefined : () => backupExport.start()} />
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        value={typedText}
+        onChangeText={setTypedText}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        readOnly={isBusy}
+        returnKeyType="done"
+      />
+      {isPremium && (
+        <AppText variant="caption" color="textSecondary">
+          This doesn’t cancel Premium. It comes back the next time Switchback reaches the store.
+        </AppText>
+      )}
+    </Page>
+  );
+}

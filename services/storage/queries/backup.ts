@@ -1,0 +1,122 @@
+import { asc, eq, sql } from 'drizzle-orm';
+
+import type { RowCounts } from '@/lib/backup/backup-format';
+import type { CsvSession } from '@/lib/backup/format-sessions-csv';
+import type { Connection, SqlValue } from '@/services/interfaces/database';
+import { BACKUP_TABLES, type BackupTable } from '@/services/storage/backup-tables';
+import { entitlement } from '@/services/storage/schema/entitlement';
+import { sessions } from '@/services/storage/schema/sessions';
+import { subjects } from '@/services/storage/schema/subjects';
+import { timerState } from '@/services/storage/schema/timer';
+import { wallpapers } from '@/services/storage/schema/wallpapers';
+
+const PAGE_SIZE = 500;
+
+export type WallpaperRow = typeof wallpapers.$inferSelect;
+
+export async function countBackupRows(connection: Connection): Promise<RowCounts> {
+  const rowCounts: RowCounts = { wallpapers: await connection.$count(wallpapers) };
+  for (const { name } of BACKUP_TABLES) {
+    rowCounts[name] = await connection.$count(sql`${sql.identifier(name)}`);
+  }
+  return rowCounts;
+}
+
+/** Passes the table's rows to `onPage` in insertion order, as values of `columnNames`. */
+export async function streamBackupRows(
+  connection: Connection,
+  { name, columnNames }: BackupTable,
+  onPage: (rows: SqlValue[][]) => Promise<void>,
+): Promise<void> {
+  const selection = sql.raw(`select rowid, ${columnNames.join(', ')} from ${name}`);
+  let lastRowId: SqlValue | undefined = 0;
+  for (;;) {
+    const rows: SqlValue[][] = await connection.values(
+      sql`${selection} where rowid > ${lastRowId} order by rowid limit ${PAGE_SIZE}`,
+    );
+    if (rows.length === 0) return;
+    lastRowId = rows.at(-1)?.[0];
+    await onPage(rows.map((row) => row.slice(1)));
+  }
+}
+
+/** Inserts the results of `table.parseRow`. One JSON parameter binds faster than thousands. */
+export async function insertBackupRows(
+  connection: Connection,
+  table: BackupTable,
+  rows: unknown[][],
+): Promise<void> {
+  const columnNames = [...table.columnNames, ...table.derivedColumnNames];
+  const values = columnNames.map((_, index) => `value ->> ${index}`);
+  const insertion = sql.raw(
+    `insert into ${table.name} (${columnNames.join(', ')}) select ${values.join(', ')}`,
+  );
+  await connection.run(sql`${insertion} from json_each(${JSON.stringify(rows)})`);
+}
+
+export function isConstraintError(error: unknown): boolean {
+  // Drizzle wraps the driver's error in one whose message includes the parameters.
+  return error instanceof Error && /constraint failed/.test(String(error.cause));
+}
+
+export function listWallpaperRows(connection: Connection): Promise<WallpaperRow[]> {
+  return connection
+    .select()
+    .from(wallpapers)
+    .orderBy(sql`rowid`);
+}
+
+export async function insertWallpaperRow(connection: Connection, row: WallpaperRow): Promise<void> {
+  await connection.insert(wallpapers).values(row);
+}
+
+/** Empties every table that a restore replaces. */
+export async function deleteStudyRows(connection: Connection): Promise<void> {
+  await connection.delete(timerState);
+  await connection.delete(wallpapers);
+  for (const { name } of [...BACKUP_TABLES].reverse()) {
+    await connection.run(sql`delete from ${sql.identifier(name)}`);
+  }
+  // SQLite keeps the highest card position in this table.
+  await connection.run(sql`delete from sqlite_sequence`);
+}
+
+export async function deleteAllRows(connection: Connection): Promise<void> {
+  await deleteStudyRows(connection);
+  await connection.delete(entitlement);
+}
+
+/** Removes deleted text from the database file and its WAL. Call it outside a transaction. */
+export async function compactDatabase(connection: Connection): Promise<void> {
+  await connection.run(sql`VACUUM`);
+  await connection.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
+}
+
+export function countSessionRows(connection: Connection): Promise<number> {
+  return connection.$count(sessions);
+}
+
+/** Passes all sessions to `onPage`, oldest first. */
+export async function streamCsvSessions(
+  connection: Connection,
+  onPage: (page: CsvSession[]) => Promise<void>,
+): Promise<void> {
+  const { id, localDate, localHour, startedAt, endedAt, actualMin, plannedMin } = sessions;
+  const sortKey = sql`${localDate}, ${localHour}, ${startedAt}, ${id}`;
+  const columns = { id, localDate, localHour, startedAt, endedAt, actualMin, plannedMin };
+  let last: (CsvSession & { id: string }) | undefined;
+  do {
+    const page = await connection
+      .select({ ...columns, subjectName: subjects.name })
+      .from(sessions)
+      .leftJoin(subjects, eq(subjects.id, sessions.subjectId))
+      .where(
+        last &&
+          sql`(${sortKey}) > (${last.localDate}, ${last.localHour}, ${last.startedAt}, ${last.id})`,
+      )
+      .orderBy(asc(sortKey))
+      .limit(PAGE_SIZE);
+    last = page.at(-1);
+    if (last) await onPage(page);
+  } while (last);
+}
