@@ -73,6 +73,11 @@ CREATE TABLE `letters` (
 );
 --> statement-breakpoint
 CREATE INDEX `letters_by_delivery` ON `letters` (`deliver_at`,`state`,`written_at`,`id`);--> statement-breakpoint
+CREATE TABLE `pending_steps` (
+	`name` text PRIMARY KEY NOT NULL,
+	`payload` text
+);
+--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`subject_id` text,
