@@ -1,5 +1,7 @@
 import { MAX_TITLE_LENGTH, validateText } from '@/lib/text/validate-text';
 
+export const ALL_DECKS_LABEL = 'All decks';
+
 export type DeckFields = { name: string; subjectId: string | null };
 
 /** Returns the message to show beside the name field, or null when `name` is valid. */

@@ -1,7 +1,7 @@
 import { and, asc, eq, gt, inArray, lte, type SQL, sql } from 'drizzle-orm';
 
-import { CARD_STAGES, type CardStage } from '@/lib/cards/card';
-import type { DeckFields } from '@/lib/cards/deck';
+import { CARD_STAGES, type CardScope, type CardStage } from '@/lib/cards/card';
+import { ALL_DECKS_LABEL, type DeckFields } from '@/lib/cards/deck';
 import type { SubjectFields } from '@/lib/subjects/subject';
 import type { Connection } from '@/services/interfaces/database';
 import { cards, type Deck, decks } from '@/services/storage/schema/cards';
@@ -82,6 +82,22 @@ export async function listDeckSummaries(
 
 export function countDecks(connection: Connection): Promise<number> {
   return connection.$count(decks);
+}
+
+export async function hasDeck(connection: Connection, deckId: string): Promise<boolean> {
+  return (await connection.$count(decks, eq(decks.id, deckId))) > 0;
+}
+
+/** The name of the scope's deck or subject, or null when it does not exist. */
+export async function findScopeName(
+  connection: Connection,
+  { deckId, subjectId }: CardScope,
+): Promise<string | null> {
+  const id = deckId ?? subjectId;
+  if (id === undefined) return ALL_DECKS_LABEL;
+  const table = deckId === undefined ? subjects : decks;
+  const [row] = await connection.select({ name: table.name }).from(table).where(eq(table.id, id));
+  return row?.name ?? null;
 }
 
 export async function insertDeck(connection: Connection, deck: Deck): Promise<void> {

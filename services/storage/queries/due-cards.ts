@@ -1,0 +1,141 @@
+import { and, between, count, eq, lte, notInArray, or, type SQL, sql } from 'drizzle-orm';
+
+import type { CardScope, CardStage } from '@/lib/cards/card';
+import type { EarlyReview, QueuedCard } from '@/lib/cards/review-session';
+import { addCalendarDays, type LocalDate, toLocalDate, toTimestamp } from '@/lib/time/local-date';
+import type { Connection } from '@/services/interfaces/database';
+import { cards, decks } from '@/services/storage/schema/cards';
+import { subjects } from '@/services/storage/schema/subjects';
+
+import { matchDeckCards, selectNextDueAt } from './decks';
+
+// Every query here starts from `decks` and seeks `cards_by_due`. A cross join fixes that order.
+
+export type CardQueue = { scope: CardScope; earlyReview?: EarlyReview | null };
+export type ForecastDay = { date: LocalDate; cardCount: number };
+
+const FORECAST_DAY_COUNT = 7;
+
+function matchScope({ deckId, subjectId }: CardScope): SQL | undefined {
+  return and(
+    deckId === undefined ? undefined : eq(decks.id, deckId),
+    subjectId === undefined ? undefined : eq(decks.subjectId, subjectId),
+  );
+}
+
+function matchQueued({ earlyReview }: CardQueue, now: number): SQL | undefined {
+  const isDue = lte(cards.dueAt, now);
+  if (!earlyReview || earlyReview.dueBefore <= now) return isDue;
+  return and(
+    lte(cards.dueAt, earlyReview.dueBefore - 1),
+    or(isDue, notInArray(cards.id, earlyReview.deferredCardIds)),
+  );
+}
+
+async function countCards(
+  connection: Connection,
+  scope: CardScope,
+  condition: SQL | undefined,
+): Promise<number> {
+  const [row] = await connection
+    .select({ cardCount: count() })
+    .from(decks)
+    .crossJoin(cards)
+    .where(and(matchScope(scope), matchDeckCards(condition)));
+  return row?.cardCount ?? 0;
+}
+
+export function countQueuedCards(
+  connection: Connection,
+  queue: CardQueue,
+  now: number,
+): Promise<number> {
+  return countCards(connection, queue.scope, matchQueued(queue, now));
+}
+
+/** Counts the cards that fall due from `startTime` up to, but excluding, `endTime`. */
+export function countCardsDueBetween(
+  connection: Connection,
+  scope: CardScope,
+  startTime: number,
+  endTime: number,
+): Promise<number> {
+  return countCards(connection, scope, between(cards.dueAt, startTime, endTime - 1));
+}
+
+/** The earliest `dueAt` after `now`. */
+export async function findNextDueAt(
+  connection: Connection,
+  scope: CardScope,
+  now: number,
+): Promise<number | null> {
+  const [row] = await connection
+    .select({ nextDueAt: sql<number | null>`min(${selectNextDueAt(now)})` })
+    .from(decks)
+    .where(matchScope(scope));
+  return row?.nextDueAt ?? null;
+}
+
+async function findFirstCard(
+  connection: Connection,
+  scope: CardScope,
+  condition: SQL | undefined,
+): Promise<QueuedCard | null> {
+  const { id, front, back, ease, intervalDays, reps, lapses, dueAt } = cards;
+  const [card] = await connection
+    .select({
+      ...{ id, front, back, ease, intervalDays, reps, lapses, dueAt },
+      deckName: decks.name,
+      subjectColor: subjects.color,
+    })
+    .from(decks)
+    .crossJoin(cards)
+    .leftJoin(subjects, eq(subjects.id, decks.subjectId))
+    .where(and(matchScope(scope), condition))
+    .orderBy(cards.dueAt, cards.position)
+    .limit(1);
+  return card ?? null;
+}
+
+/** The card with `cardId`, if it is in the queue. */
+export function findQueuedCard(
+  connection: Connection,
+  queue: CardQueue,
+  now: number,
+  cardId: string,
+): Promise<QueuedCard | null> {
+  const condition = and(eq(cards.id, cardId), eq(cards.deckId, decks.id), matchQueued(queue, now));
+  return findFirstCard(connection, queue.scope, condition);
+}
+
+/** The longest-due card, with cards seen before ahead of new ones. It compares one card a deck. */
+export async function findNextCard(
+  connection: Connection,
+  queue: CardQueue,
+  now: number,
+): Promise<QueuedCard | null> {
+  function findFirstInStages(stages: CardStage[]): Promise<QueuedCard | null> {
+    const firstOfDeck = connection
+      .select({ position: cards.position })
+      .from(cards)
+      .where(matchDeckCards(matchQueued(queue, now), stages))
+      .orderBy(cards.dueAt, cards.position)
+      .limit(1);
+    return findFirstCard(connection, queue.scope, eq(cards.position, firstOfDeck));
+  }
+  return (await findFirstInStages(['learned', 'learning'])) ?? findFirstInStages(['new']);
+}
+
+/** The cards due on each of the next seven calendar days. Today includes overdue cards. */
+export async function readForecast(connection: Connection, now: number): Promise<ForecastDay[]> {
+  const today = toLocalDate(now);
+  const forecast: ForecastDay[] = [];
+  for (let dayIndex = 0; dayIndex < FORECAST_DAY_COUNT; dayIndex += 1) {
+    const date = addCalendarDays(today, dayIndex);
+    const startTime = dayIndex === 0 ? Number.MIN_SAFE_INTEGER : toTimestamp(date);
+    const endTime = toTimestamp(addCalendarDays(date, 1));
+    const cardCount = await countCardsDueBetween(connection, {}, startTime, endTime);
+    forecast.push({ date, cardCount });
+  }
+  return forecast;
+}
