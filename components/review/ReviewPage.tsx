@@ -2,6 +2,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TimerCountdownChip } from '@/components/timer/TimerCountdownChip';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
@@ -42,7 +43,14 @@ export function ReviewPage({ title, turn, onUndo, children }: Props): ReactNode 
       <IconButton icon={Undo2} label="Undo" isDisabled={!onUndo} onPress={() => onUndo?.()} />
     ),
   };
-  if (turn === null) return <Page {...pageProps}>{children}</Page>;
+  if (turn === null) {
+    return (
+      <Page {...pageProps}>
+        <TimerCountdownChip />
+        {children}
+      </Page>
+    );
+  }
 
   const { answers, answeredCount, remainingCount, tint, ...cardProps } = turn;
   const buttons = isRevealed ? (
@@ -66,6 +74,7 @@ export function ReviewPage({ title, turn, onUndo, children }: Props): ReactNode 
         <AppText variant="caption" color="textSecondary" isTabular>
           {formatNumber(remainingCount)} left
         </AppText>
+        <TimerCountdownChip />
       </View>
       <ReviewCard
         key={turnKey}

@@ -1,9 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useDataQuery } from '@/hooks/use-data-query';
+import type { CardScope } from '@/lib/cards/card';
 import {
   type DeckSummary,
   type DeckWithSubject,
+  findScopeName,
   listDecks,
   listDeckSummaries,
 } from '@/services/storage/queries/decks';
@@ -29,5 +31,13 @@ export function useDeckSummary(deckId = ''): UseQueryResult<DeckSummary | null> 
     key: ['decks', 'summary', deckId],
     read: async (connection, now) => (await listDeckSummaries(connection, now, deckId))[0] ?? null,
     getExpiry: (summary) => summary?.nextDueAt ?? null,
+  });
+}
+
+/** Its data is null when the scope's deck or subject does not exist. */
+export function useScopeName(scope: CardScope): UseQueryResult<string | null> {
+  return useDataQuery({
+    key: ['scope-name', scope],
+    read: (connection) => findScopeName(connection, scope),
   });
 }

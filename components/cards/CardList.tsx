@@ -1,0 +1,79 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+
+import { QueryContent } from '@/components/ui/QueryContent';
+import { usePageLayout } from '@/components/ui/use-page-layout';
+import { useServices } from '@/context/ServicesContext';
+import { useCardPages } from '@/hooks/cards/use-cards';
+import { useOnTimestamp, useToday } from '@/hooks/use-time';
+import type { CardFilter, CardListItem } from '@/services/storage/queries/cards';
+import type { DeckWithSubject } from '@/services/storage/queries/decks';
+
+import { CardRow } from './CardRow';
+
+type Props = {
+  filter: CardFilter;
+  /** Labels each card with its deck. */
+  decks?: DeckWithSubject[];
+  header?: ReactElement;
+  emptyState?: ReactElement;
+};
+
+/** A time that is recent enough to tell which of `cards` are due. It updates as each falls due. */
+function useDueCheckTime(cards: CardListItem[]): number {
+  const { clock } = useServices();
+  const [checkedAt, setCheckedAt] = useState(() => clock.now());
+  const nextDueAt = cards.reduce(
+    (earliest, { dueAt }) => (dueAt > checkedAt ? Math.min(earliest, dueAt) : earliest),
+    Infinity,
+  );
+  useOnTimestamp(nextDueAt === Infinity ? null : nextDueAt, () => setCheckedAt(clock.now()));
+  return checkedAt;
+}
+
+/** The cards that match `filter`, read a page at a time as the list scrolls. */
+export function CardList({ filter, decks, header, emptyState }: Props): ReactNode {
+  const { bottomInset } = usePageLayout();
+  const today = useToday();
+  const cardsQuery = useCardPages(filter);
+  const checkedAt = useDueCheckTime(cardsQuery.data ?? []);
+  const listRef = useRef<FlashListRef<CardListItem>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter.deckId, filter.query]);
+
+  function handleEndReached(): void {
+    if (cardsQuery.hasNextPage) void cardsQuery.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return (
+    <QueryContent query={cardsQuery}>
+      {(cards) => (
+        <FlashList
+          ref={listRef}
+          data={cards}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <CardRow
+              card={item}
+              isDue={item.dueAt <= checkedAt}
+              today={today}
+              deck={decks?.find(({ id }) => id === item.deckId)}
+            />
+          )}
+          ListHeaderComponent={header}
+          ListEmptyComponent={emptyState}
+          contentContainerStyle={{ paddingBottom: bottomInset }}
+          // On by default, it would keep a card that is added at the top out of view.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          onEndReached={handleEndReached}
+          onEndReachedThreshold={2}
+        />
+      )}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+
+import { showToast } from '@/components/ui/toast';
+import { useDataMutation } from '@/hooks/use-data-mutation';
+import { useDataQuery } from '@/hooks/use-data-query';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { type CardSides, validateCardSides } from '@/lib/cards/card';
+import { cleanText } from '@/lib/text/validate-text';
+import { type CardFields, findCardWithFront } from '@/services/storage/queries/cards';
+import { saveCard } from '@/services/use-cases/cards';
+
+/** `id` is omitted for a new card. */
+export type EditableCard = CardFields & { id?: string };
+
+type CardFormFields = CardFields & { addsReverse: boolean };
+
+type CardForm = {
+  fields: CardFormFields;
+  errors: Record<keyof CardSides, string | null>;
+  /** Another card of the deck with the same front. */
+  duplicate: CardSides | null;
+  hasChanges: boolean;
+  updateFields: (changes: Partial<CardFormFields>) => void;
+  /** Saves the card if it is valid, then empties a new card's sides and calls `onSaved`. */
+  submitForm: (onSaved: () => void) => void;
+};
+
+function useDuplicateCard({ id, deckId, front }: EditableCard): CardSides | null {
+  const debouncedFront = useDebouncedValue(front);
+  const filter = { deckId, front: cleanText(debouncedFront), excludedId: id };
+  const { data } = useDataQuery({
+    key: ['duplicate-card', filter],
+    read: async (connection) =>
+      filter.front === '' ? null : findCardWithFront(connection, filter),
+  });
+  return debouncedFront === front ? (data ?? null) : null;
+}
+
+export function useCardForm(card: EditableCard): CardForm {
+  // Only the changes are state: `card` can be a cached value that a read then replaces.
+  const [changes, setChanges] = useState<Partial<CardFormFields>>({});
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const { id, deckId, front, back } = card;
+  const fields = { deckId, front, back, addsReverse: false, ...changes };
+  const isNew = id === undefined;
+  const isMoved = !isNew && fields.deckId !== deckId;
+  const errors = validateCardSides(fields);
+
+  function updateFields(newChanges: Partial<CardFormFields>): void {
+    setChanges((current) => ({ ...current, ...newChanges }));
+  }
+
+  const saveMutation = useDataMutation<() => void>(
+    (services) => saveCard(services, { id, ...fields }),
+    {
+      failureMessage: 'Couldn’t save the card.',
+      onSuccess: (_, onSaved) => {
+        if (isMoved) showToast({ message: 'Card moved' });
+        if (isNew) {
+          showToast({ message: fields.addsReverse ? '2 cards added' : 'Card added' });
+          updateFields({ front: '', back: '' });
+          setWasSubmitted(false);
+        }
+        onSaved();
+      },
+    },
+  );
+
+  function submitForm(onSaved: () => void): void {
+    setWasSubmitted(true);
+    if (errors.front === null && errors.back === null) saveMutation.mutate(onSaved);
+  }
+
+  function getVisibleError(side: keyof CardSides): string | null {
+    return wasSubmitted || fields[side].trim() !== '' ? errors[side] : null;
+  }
+
+  return {
+    fields,
+    errors: { front: getVisibleError('front'), back: getVisibleError('back') },
+    duplicate: useDuplicateCard({ id, ...fields }),
+    hasChanges: fields.front !== front || fields.back !== back || isMoved,
+    updateFields,
+    submitForm,
+  };
+}
