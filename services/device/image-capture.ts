@@ -1,7 +1,10 @@
+import { File } from 'expo-file-system';
 import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import type { ImageCapture } from '@/services/interfaces/display';
+
+import { createExportCacheFile } from './cache-files';
 
 export const deviceImageCapture: ImageCapture = {
   captureView: async (view, { widthPx, heightPx }) => {
@@ -13,6 +16,9 @@ export const deviceImageCapture: ImageCapture = {
       width: widthPx / pixelsPerUnit,
       height: heightPx / pixelsPerUnit,
     });
-    return isIos ? `file://${location}` : location;
+    // view-shot writes outside the cache directory, where "Delete all data" would miss the image.
+    const file = createExportCacheFile('Switchback.png');
+    await new File(isIos ? `file://${location}` : location).move(file, { overwrite: true });
+    return file.uri;
   },
 };
