@@ -29,8 +29,8 @@ export function ClockStage({ minuteStart, transform, children }: Props): ReactNo
   }));
 
   return (
-    <Animated.View style={[styles.layer, shiftStyle]}>
-      <Animated.View style={[styles.layer, styles.centered, positionStyle]}>
+    <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, shiftStyle]}>
+      <Animated.View pointerEvents="box-none" style={[styles.centered, positionStyle]}>
         {children}
       </Animated.View>
     </Animated.View>
@@ -38,6 +38,5 @@ export function ClockStage({ minuteStart, transform, children }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-  centered: { alignItems: 'center', justifyContent: 'center' },
+  centered: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@/lib/time/units';
 
 import type { ClockThemeId } from './clock-preference';
 
-export const MAX_BURN_IN_OFFSET = 6;
+const MAX_BURN_IN_OFFSET = 6;
 
 // The periods are coprime, so the path covers the whole square before it repeats.
 const HORIZONTAL_PERIOD_MINUTES = 37;

@@ -9,6 +9,8 @@ export const CARD_GAP_RATIO = 0.08;
 export const TIMER_ROW_HEIGHT = 72;
 
 const MARGIN = 24;
+/** With the margin, this keeps the cards clear of the exit button in the corner. */
+const EXIT_BUTTON_CLEARANCE = 44;
 const SHEET_CONTENT_HEIGHT = 500;
 const MAX_SHEET_HEIGHT_RATIO = 0.62;
 const MAX_SHEET_WIDTH = 480;
@@ -47,7 +49,7 @@ function getSheetRect({ width, height }: Size, insets: Insets, isLandscape: bool
 }
 
 /** The size of both cards together, in card heights. */
-function getCardsSize(isLandscape: boolean): Size {
+export function getCardsSize(isLandscape: boolean): Size {
   return isLandscape
     ? { width: 2 * CARD_ASPECT_RATIO + CARD_GAP_RATIO, height: 1 }
     : { width: CARD_ASPECT_RATIO, height: 2 + CARD_GAP_RATIO };
@@ -66,8 +68,12 @@ export function calculateClockLayout(window: Size, insets: Insets, hasTimer: boo
   const timerHeight = hasTimer ? TIMER_ROW_HEIGHT : 0;
 
   // The larger inset applies to both sides, which keeps the cards centred.
-  const safeWidth = width - 2 * Math.max(insets.left, insets.right);
-  const safeHeight = height - 2 * Math.max(insets.top, insets.bottom) - timerHeight;
+  const horizontalInset =
+    Math.max(insets.left, insets.right) + (isLandscape ? EXIT_BUTTON_CLEARANCE : MARGIN / 2);
+  const verticalInset =
+    Math.max(insets.top, insets.bottom) + (isLandscape ? 0 : EXIT_BUTTON_CLEARANCE);
+  const safeWidth = width - 2 * horizontalInset;
+  const safeHeight = height - 2 * verticalInset - timerHeight;
   // An even height puts the hinge on a whole point.
   const cardHeight = 2 * Math.floor(fitCardHeight(safeWidth, safeHeight, isLandscape) / 2);
 
