@@ -1,0 +1,133 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+
+import { useColors } from '@/context/ThemeContext';
+import type { BarLabel } from '@/lib/stats/bar-labels';
+import { calculateAxisTicks } from '@/lib/stats/chart-geometry';
+import { describeBar, formatAxisMinutes } from '@/lib/stats/format-stats';
+import type { PeriodSummary } from '@/lib/stats/period-summary';
+
+import { BarPaths } from './BarPaths';
+import { ChartLabel } from './ChartLabel';
+import { useChartWidth } from './use-chart-width';
+
+type Props = {
+  summary: PeriodSummary;
+  labels: BarLabel[];
+  /** 0 draws no goal line. */
+  goalMinutes: number;
+  selectedIndex: number | null;
+  onBarPress: (index: number) => void;
+};
+
+const PLOT_TOP = 8;
+const PLOT_HEIGHT = 132;
+const CHART_HEIGHT = PLOT_TOP + PLOT_HEIGHT + 22;
+const AXIS_WIDTH = 30;
+
+export function BarChart({
+  summary: { bars, slices },
+  labels,
+  goalMinutes,
+  selectedIndex,
+  onBarPress,
+}: Props): ReactNode {
+  const colors = useColors();
+  const width = useChartWidth();
+  const ticks = calculateAxisTicks(Math.max(goalMinutes, ...bars.map(({ minutes }) => minutes)));
+  const plot = { width: width - AXIS_WIDTH, height: PLOT_HEIGHT, maxValue: Math.max(...ticks) };
+  const slotWidth = plot.width / bars.length;
+
+  const isBySubject = slices.length > 0;
+  const stacks = bars.map(({ minutes, sliceMinutes }) => (isBySubject ? sliceMinutes : [minutes]));
+  const barColors = isBySubject ? slices.map(({ color }) => color) : [colors.primary];
+  const todayIndex = labels.findIndex(({ isToday }) => isToday);
+  const emphasizedIndex = selectedIndex ?? todayIndex;
+  // Subject colours stay solid until a bar is selected; single-colour bars also set today apart.
+  const hasDimmedBars = selectedIndex !== null || (!isBySubject && todayIndex >= 0);
+
+  function getY(minutes: number): number {
+    return PLOT_HEIGHT * (1 - minutes / plot.maxValue);
+  }
+
+  function createLinePath(minutes: number): string {
+    return `M0 ${getY(minutes)}H${plot.width}`;
+  }
+
+  const gridTicks = [0, ...ticks.filter((tick) => tick !== goalMinutes)];
+  return (
+    <View>
+      <Svg aria-hidden width={width} height={CHART_HEIGHT}>
+        <G transform={`translate(0 ${PLOT_TOP})`}>
+          <Path d={gridTicks.map(createLinePath).join('')} stroke={colors.border} />
+          {goalMinutes > 0 && (
+            <Path
+              d={createLinePath(goalMinutes)}
+              stroke={colors.textSecondary}
+              strokeDasharray="3 4"
+            />
+          )}
+          {hasDimmedBars && (
+            <BarPaths
+              stacks={bars.map(({ minutes }) => [minutes])}
+              colors={[colors.surface]}
+              plot={plot}
+            />
+          )}
+          <BarPaths
+            stacks={stacks}
+            colors={barColors}
+            plot={plot}
+            opacity={hasDimmedBars ? 0.32 : 1}
+          />
+          {hasDimmedBars && (
+            <BarPaths
+              stacks={stacks.map((values, index) => (index === emphasizedIndex ? values : []))}
+              colors={barColors}
+              plot={plot}
+            />
+          )}
+        </G>
+      </Svg>
+      {ticks.map((tick) => (
+        <ChartLabel
+          key={tick}
+          text={formatAxisMinutes(tick)}
+          x={width}
+          y={PLOT_TOP + getY(tick)}
+          align="right"
+        />
+      ))}
+      {labels.map(
+        ({ axisLabel }, index) =>
+          axisLabel !== null && (
+            <ChartLabel
+              key={index}
+              text={axisLabel}
+              x={(index + 0.5) * slotWidth}
+              y={CHART_HEIGHT - 7}
+              isEmphasized={index === emphasizedIndex}
+            />
+          ),
+      )}
+      {bars.map(
+        (bar, index) =>
+          bar.minutes > 0 && (
+            <Pressable
+              key={index}
+              role="checkbox"
+              aria-label={describeBar(labels[index]?.title, bar)}
+              aria-checked={index === selectedIndex}
+              onPress={() => onBarPress(index)}
+              style={[styles.target, { left: index * slotWidth, width: slotWidth }]}
+            />
+          ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { position: 'absolute', top: 0, bottom: 0 },
+});
