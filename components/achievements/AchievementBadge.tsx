@@ -18,7 +18,13 @@ import { Icon } from '@/components/ui/Icon';
 import { useColors } from '@/context/ThemeContext';
 import type { AchievementCode } from '@/lib/achievements/achievement-rules';
 
-type Props = { code: AchievementCode; isEarned?: boolean; size?: number };
+type Props = {
+  code: AchievementCode;
+  isEarned?: boolean;
+  /** From 0 to 1. Drawn around the edge of a badge that is not earned. */
+  progress?: number;
+  size?: number;
+};
 
 type Gradient = [start: string, end: string];
 
@@ -44,11 +50,17 @@ const BADGE_DESIGNS: Record<AchievementCode, [LucideIcon, Gradient]> = {
 
 const OUTER_HEXAGON_PATH =
   'M35 3.9Q40 1 45 3.9L68.8 17.6Q73.8 20.5 73.8 26.3V53.7Q73.8 59.5 68.8 62.4L45 76.1Q40 79 35 76.1L11.2 62.4Q6.2 59.5 6.2 53.7V26.3Q6.2 20.5 11.2 17.6Z';
+const OUTER_HEXAGON_LENGTH = 231;
 const INNER_HEXAGON_PATH =
   'M37 9.7Q40 8 43 9.7L64.7 22.3Q67.7 24 67.7 27.5V52.5Q67.7 56 64.7 57.7L43 70.3Q40 72 37 70.3L15.3 57.7Q12.3 56 12.3 52.5V27.5Q12.3 24 15.3 22.3Z';
 
 /** Decorative: the text beside it names the achievement. */
-export function AchievementBadge({ code, isEarned = true, size = 80 }: Props): ReactNode {
+export function AchievementBadge({
+  code,
+  isEarned = true,
+  progress = 0,
+  size = 80,
+}: Props): ReactNode {
   const colors = useColors();
   const gradientId = useId();
   const [icon, [startColor, endColor]] = BADGE_DESIGNS[code];
@@ -67,6 +79,16 @@ export function AchievementBadge({ code, isEarned = true, size = 80 }: Props): R
           stroke={isEarned ? 'none' : colors.border}
         />
         {isEarned && <Path d={INNER_HEXAGON_PATH} fill="none" stroke="#FFF" strokeOpacity={0.4} />}
+        {!isEarned && progress > 0 && (
+          <Path
+            d={OUTER_HEXAGON_PATH}
+            fill="none"
+            stroke={startColor}
+            strokeWidth={2}
+            strokeLinecap="round"
+            strokeDasharray={[progress * OUTER_HEXAGON_LENGTH, OUTER_HEXAGON_LENGTH]}
+          />
+        )}
       </Svg>
       <View style={styles.icon}>
         <Icon icon={icon} size={size * 0.36} tint={isEarned ? '#FFF' : colors.textSecondary} />

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import History from 'lucide-react-native/icons/history';
+import { type ReactNode, useState } from 'react';
+
+import { HistoryList } from '@/components/history/HistoryList';
+import { SessionSheet } from '@/components/history/SessionSheet';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Page } from '@/components/ui/Page';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { useHistoryDays } from '@/hooks/stats/use-session-history';
+import { useSubjects } from '@/hooks/subjects/use-subjects';
+import type { Session } from '@/services/storage/schema/sessions';
+
+export default function HistoryRoute(): ReactNode {
+  const subjects = useSubjects().data ?? [];
+  const daysQuery = useHistoryDays();
+  const [sheet, setSheet] = useState<{ session: Session; isOpen: boolean } | null>(null);
+
+  function handleEndReached(): void {
+    // Cancelling a running refresh would leave a deleted or changed session on screen.
+    if (daysQuery.hasNextPage) void daysQuery.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return (
+    <Page title="History" body="fixed">
+      <QueryContent query={daysQuery}>
+        {(days) =>
+          days.length === 0 ? (
+            <EmptyState
+              icon={History}
+              title="No sessions yet"
+              message="Every focus session you finish is listed here, day by day."
+            >
+              <ActionButton label="Start focusing" onPress={() => router.dismissTo('/')} />
+            </EmptyState>
+          ) : (
+            <HistoryList
+              days={days}
+              subjects={subjects}
+              onSessionPress={(session) => setSheet({ session, isOpen: true })}
+              onEndReached={handleEndReached}
+            />
+          )
+        }
+      </QueryContent>
+      {sheet && <SessionSheet {...sheet} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
+    </Page>
+  );
+}
