@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreen } from '@/e2e/support/capture-screen';
+import { openApp, openEmptyApp, pressControl, test } from '@/e2e/support/test';
+
+const TEMPLATE_NAMES = ['Summit', 'Paper', 'Bars'];
+
+/** Saves the image that each template exports, as `screenshots/exports/<name>-<template>.png`. */
+async function exportTemplates(page: Page, name: string) {
+  for (const templateName of TEMPLATE_NAMES) {
+    await pressControl(page, templateName, 'radio');
+    const download = page.waitForEvent('download');
+    await pressControl(page, 'Share');
+    await (await download).saveAs(`screenshots/exports/${name}-${templateName.toLowerCase()}.png`);
+  }
+}
+
+async function scrollToEnd(page: Page) {
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 3000);
+}
+
+test('Premium stats', async ({ page }) => {
+  await openApp(page, '/stats?data=sample&premium=1');
+  await captureScreen(page, 'stats-premium-week');
+
+  await pressControl(page, 'Day', 'radio');
+  await pressControl(page, 'Previous day');
+  await captureScreen(page, 'stats-premium-day');
+
+  await pressControl(page, 'Month', 'radio');
+  await pressControl(page, 'Previous month');
+  await pressControl(page, /^Wednesday 30 December/, 'radio');
+  await captureScreen(page, 'stats-premium-month');
+
+  await scrollToEnd(page);
+  await captureScreen(page, 'stats-premium-year');
+});
+
+test('free stats', async ({ page }) => {
+  await openApp(page, '/stats?data=sample');
+  await captureScreen(page, 'stats-free-week');
+
+  await scrollToEnd(page);
+  await captureScreen(page, 'stats-free-end');
+
+  await pressControl(page, 'Month, Premium', 'radio');
+  await captureScreen(page, 'stats-free-month');
+});
+
+test('no sessions', async ({ page }) => {
+  await openEmptyApp(page, '/stats');
+  await captureScreen(page, 'stats-empty');
+
+  await pressControl(page, 'History');
+  await captureScreen(page, 'history-empty');
+
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Share card');
+  await exportTemplates(page, 'empty');
+});
+
+test('history', async ({ page }) => {
+  await openApp(page, '/history?data=sample');
+  await captureScreen(page, 'history-list');
+
+  await page
+    .getByRole('button', { name: /, 25m$/ })
+    .first()
+    .click();
+  await captureScreen(page, 'history-session');
+});
+
+test('achievements', async ({ page }) => {
+  await openApp(page, '/achievements?data=sample');
+  await captureScreen(page, 'achievements-grid');
+
+  await pressControl(page, /^30-day streak/);
+  await captureScreen(page, 'achievements-detail');
+});
+
+test('share card', async ({ page }) => {
+  await openApp(page, '/share?data=sample&premium=1');
+  await captureScreen(page, 'share-card');
+  await exportTemplates(page, 'week');
+});
+
+test('the longest subject name', async ({ page }) => {
+  await openApp(page, '/subjects/chemistry?data=sample&premium=1');
+  await page.getByLabel('Name', { exact: true }).fill('線形代数と微分方程式'.repeat(4));
+  await pressControl(page, 'Save subject');
+
+  await openApp(page, '/stats');
+  await pressControl(page, 'Month', 'radio');
+  for (let stepCount = 0; stepCount < 3; stepCount += 1) await pressControl(page, 'Previous month');
+  await page.getByText('Archived').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'stats-longest-name');
+
+  await pressControl(page, 'Share card');
+  await exportTemplates(page, 'longest-name');
+});
