@@ -22,6 +22,16 @@ export function describeSavedSessions(sessionCount: number): string {
   return `${sessionCount === 1 ? 'Session' : formatCount(sessionCount, 'session')} saved`;
 }
 
+/** Describes the completion that led to `timer`, which can span several phases with auto-start. */
+export function describeCompletion(timer: TimerState, settings: TimerSettings): PhaseEndMessage {
+  const message = describePhaseEnd(timer, settings);
+  const sessionCount = timer.savedSessionCount ?? 0;
+  const isSinglePhase = sessionCount === (timer.phase === 'work' ? 0 : 1);
+  return isSinglePhase || sessionCount === 0
+    ? message
+    : { ...message, title: describeSavedSessions(sessionCount) };
+}
+
 /** One notification for each phase that ends if the user leaves the app now. */
 export function createTimerNotifications(
   timer: TimerState,

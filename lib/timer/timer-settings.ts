@@ -11,13 +11,22 @@ export const TIMER_SETTING_RANGES = {
   dailyGoalMin: { min: 0, max: 960 },
 };
 
+export const DEFAULT_DAILY_GOAL_MIN = 120;
+export const DAILY_GOAL_STEP_MIN = 15;
+
+export const TIMER_PRESETS = [
+  { workMin: 25, shortMin: 5, longMin: 15 },
+  { workMin: 50, shortMin: 10, longMin: 20 },
+  { workMin: 90, shortMin: 20, longMin: 30 },
+];
+
 export const TIMER_SETTINGS_SCHEMA = v.object({
   workMin: createIntegerSchema(TIMER_SETTING_RANGES.workMin, 25),
   shortMin: createIntegerSchema(TIMER_SETTING_RANGES.shortMin, 5),
   longMin: createIntegerSchema(TIMER_SETTING_RANGES.longMin, 15),
   longEvery: createIntegerSchema(TIMER_SETTING_RANGES.longEvery, 4),
   autoStart: v.fallback(v.boolean(), false),
-  dailyGoalMin: createIntegerSchema(TIMER_SETTING_RANGES.dailyGoalMin, 120),
+  dailyGoalMin: createIntegerSchema(TIMER_SETTING_RANGES.dailyGoalMin, DEFAULT_DAILY_GOAL_MIN),
 });
 
 export type TimerSettings = v.InferOutput<typeof TIMER_SETTINGS_SCHEMA>;

@@ -1,0 +1,81 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { IconButton } from '@/components/ui/IconButton';
+import { RADIUS } from '@/constants/layout';
+import { useColors } from '@/context/ThemeContext';
+import { useSubject } from '@/hooks/subjects/use-subjects';
+import { type Timer, useTimerCommands } from '@/hooks/timer/use-timer';
+
+import { CycleIndicator } from './CycleIndicator';
+import { SubjectSelector } from './SubjectSelector';
+import { TimerDial } from './TimerDial';
+
+type Props = { timer: Timer };
+
+const MAIN_BUTTON_LABELS = { stopped: 'Start', running: 'Pause', paused: 'Resume' };
+const SIDE_BUTTON_SIZE = 56;
+
+export function FocusTimer({ timer }: Props): ReactNode {
+  const colors = useColors();
+  const commands = useTimerCommands();
+  const subject = useSubject(timer.subjectId);
+  const tint = subject?.color ?? colors.primary;
+  const isRunning = timer.status === 'running';
+
+  return (
+    <View style={styles.timer}>
+      <SubjectSelector subject={subject} onSelect={commands.selectSubject} />
+      <View style={styles.progress}>
+        <TimerDial timer={timer} tint={tint} onExtend={commands.extendPhase} />
+        <CycleIndicator timer={timer} tint={tint} />
+      </View>
+      <View style={styles.controls}>
+        <IconButton
+          icon={RotateCcw}
+          label="Reset"
+          size={SIDE_BUTTON_SIZE}
+          isDisabled={timer.status === 'stopped'}
+          onPress={commands.resetPhase}
+        />
+        <ActionButton
+          label={MAIN_BUTTON_LABELS[timer.status]}
+          icon={isRunning ? Pause : Play}
+          isIconFilled
+          onPress={isRunning ? commands.pauseTimer : commands.startTimer}
+          style={styles.mainButton}
+        />
+        <IconButton
+          icon={SkipForward}
+          label="Skip"
+          size={SIDE_BUTTON_SIZE}
+          onPress={commands.skipPhase}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  timer: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'space-around',
+    gap: 16,
+    paddingBottom: 8,
+  },
+  progress: { alignItems: 'center', gap: 16 },
+  controls: {
+    width: '100%',
+    maxWidth: 308,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+  },
+  mainButton: { flex: 1, minHeight: 60, paddingHorizontal: 8, borderRadius: RADIUS.pill },
+});
