@@ -1,6 +1,6 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
-import type { AchievementMetric } from '@/lib/achievements/achievement-rules';
+import type { AchievementCode, AchievementMetric } from '@/lib/achievements/achievement-rules';
 import { calculateStreaks } from '@/lib/stats/streaks';
 import { toLocalDate } from '@/lib/time/local-date';
 import type { Connection } from '@/services/interfaces/database';
@@ -25,6 +25,21 @@ export async function insertAchievement(
   { code, earnedAt }: Pick<EarnedAchievement, 'code' | 'earnedAt'>,
 ): Promise<void> {
   await connection.insert(achievements).values({ id: code, code, earnedAt });
+}
+
+export async function listUncelebratedCodes(connection: Connection): Promise<AchievementCode[]> {
+  const earned = await listEarnedAchievements(connection);
+  return earned.filter(({ isCelebrated }) => !isCelebrated).map(({ code }) => code);
+}
+
+export async function markAchievementCelebrated(
+  connection: Connection,
+  code: AchievementCode,
+): Promise<void> {
+  await connection
+    .update(achievements)
+    .set({ isCelebrated: true })
+    .where(eq(achievements.code, code));
 }
 
 export async function measureAchievementMetric(

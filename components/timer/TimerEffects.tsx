@@ -1,0 +1,68 @@
+import { Portal } from '@gorhom/portal';
+import { usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AchievementBanner } from '@/components/achievements/AchievementBanner';
+import { usePageLayout } from '@/components/ui/use-page-layout';
+import { ThemeContext, useThemeScheme } from '@/context/ThemeContext';
+import { useCelebration } from '@/hooks/achievements/use-celebration';
+import { useNotificationEffects } from '@/hooks/notifications/use-notification-effects';
+import { usePhaseCompletion } from '@/hooks/timer/use-phase-completion';
+import { usePhaseEndAnnouncement } from '@/hooks/timer/use-phase-end-announcement';
+import { type Timer, useTimer, useTimerCommands } from '@/hooks/timer/use-timer';
+
+import { PhaseEndBanner } from './PhaseEndBanner';
+
+type Props = { timer: Timer };
+
+const MAX_BANNER_WIDTH = 420;
+
+function LoadedTimerEffects({ timer }: Props): ReactNode {
+  const pathname = usePathname();
+  const { contentWidth, topInset } = usePageLayout();
+  const inverseScheme = useThemeScheme() === 'dark' ? 'light' : 'dark';
+  const { startTimer } = useTimerCommands();
+  const announcement = usePhaseEndAnnouncement(timer);
+  const celebration = useCelebration();
+  usePhaseCompletion(timer);
+
+  // A celebration waits until the review closes.
+  const isCelebrating = celebration !== null && !pathname.endsWith('/review');
+  if (!announcement && !isCelebrating) return null;
+
+  const width = Math.min(contentWidth + 16, MAX_BANNER_WIDTH);
+  // The portal puts the banners above an open sheet.
+  return (
+    <Portal>
+      <ThemeContext value={inverseScheme}>
+        <View style={[styles.banners, { top: topInset - 4, width }]}>
+          {announcement && (
+            <PhaseEndBanner
+              key={timer.completedPhaseCount}
+              {...announcement}
+              timer={timer}
+              isOnFocus={pathname === '/'}
+              onStart={startTimer}
+            />
+          )}
+          {isCelebrating && <AchievementBanner key={celebration.rule.code} {...celebration} />}
+        </View>
+      </ThemeContext>
+    </Portal>
+  );
+}
+
+/**
+ * Mounted once, beside the main navigator. On every screen it completes and announces phases,
+ * celebrates achievements, and keeps notifications up to date.
+ */
+export function TimerEffects(): ReactNode {
+  const timer = useTimer();
+  useNotificationEffects();
+  return timer && <LoadedTimerEffects timer={timer} />;
+}
+
+const styles = StyleSheet.create({
+  banners: { position: 'absolute', alignSelf: 'center', gap: 8 },
+});
