@@ -1,0 +1,41 @@
+import { expect, openEmptyApp, pressControl, test } from '@/e2e/support/test';
+import { startFirstSession } from '@/e2e/support/timer';
+
+test('a one-minute session is still saved after a restart', async ({ page }) => {
+  await openEmptyApp(page, '/timer-settings');
+  await page.getByRole('button', { name: 'Decrease Focus' }).hover();
+  await page.mouse.down();
+  await expect(page.getByText('1 min', { exact: true })).toBeVisible({ timeout: 20_000 });
+  await page.mouse.up();
+  await pressControl(page, 'Back');
+  await startFirstSession(page);
+
+  await page.clock.fastForward('01:00');
+  await expect(page.getByText('Session complete')).toBeVisible();
+  await page.reload();
+
+  await expect(page.getByLabel('1 session today')).toBeVisible();
+});
+
+test('a running timer survives a restart', async ({ page }) => {
+  await openEmptyApp(page);
+  await startFirstSession(page);
+  await page.clock.fastForward('15:00');
+
+  await page.reload();
+
+  await expect(page.getByRole('timer')).toHaveText(/^09:\d\d$/);
+});
+
+test('120:00 fits inside the ring on the narrowest phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.addInitScript(() => localStorage.setItem('switchback.timer', '{"workMin":120}'));
+  await openEmptyApp(page);
+
+  const digits = page.getByRole('timer');
+  await expect(digits).toHaveText('120:00');
+  const widthRatio = await digits.evaluate(
+    (element) => element.scrollWidth / (element.parentElement?.clientWidth ?? 0),
+  );
+  expect(widthRatio).toBeLessThan(0.78);
+});
