@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useStackOptions } from '@/components/shell/use-stack-options';
+import { TimerEffects } from '@/components/timer/TimerEffects';
 import { useEntitlementRefresh } from '@/hooks/premium/use-entitlement-refresh';
 import { useSoundFallback } from '@/hooks/sounds/use-sound-fallback';
 
@@ -11,5 +12,10 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function MainLayout(): ReactNode {
   useEntitlementRefresh();
   useSoundFallback();
-  return <Stack screenOptions={useStackOptions()} />;
+  return (
+    <>
+      <Stack screenOptions={useStackOptions()} />
+      <TimerEffects />
+    </>
+  );
 }
