@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CLOCK_THEMES } from '@/constants/clock-themes';
 import { useClockAppearance } from '@/hooks/clock/use-clock-appearance';
@@ -29,7 +29,7 @@ export function FlipClock(): ReactNode {
   const theme = CLOCK_THEMES[themeId];
   const time = getClockDigits(minuteStart, uses24HourClock);
   const hasTimer = timer !== null && (timer.countdown !== null || timer.savedSessionCount !== null);
-  const layout = calculateClockLayout(useSafeAreaFrame(), useSafeAreaInsets(), hasTimer);
+  const layout = calculateClockLayout(useWindowDimensions(), useSafeAreaInsets(), hasTimer);
 
   return (
     <View style={styles.screen}>

@@ -11,7 +11,7 @@ export const TIMER_ROW_HEIGHT = 72;
 const MARGIN = 24;
 /** With the margin, this keeps the cards clear of the exit button in the corner. */
 const EXIT_BUTTON_CLEARANCE = 44;
-const SHEET_CONTENT_HEIGHT = 500;
+const SHEET_CONTENT_HEIGHT = 476;
 const MAX_SHEET_HEIGHT_RATIO = 0.62;
 const MAX_SHEET_WIDTH = 480;
 const SIDE_SHEET_WIDTH = 360;
