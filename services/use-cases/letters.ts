@@ -39,7 +39,7 @@ export async function sealLetter(
   });
   // The letter is committed either way; `readLetterDraft` clears a draft that remains.
   await clearLetterDraft(services.preferences).catch(console.error);
-  await syncNotifications(services);
+  void syncNotifications(services);
 }
 
 export async function openLetter(services: Services, letterId: string): Promise<void> {
@@ -53,7 +53,7 @@ export async function openLetter(services: Services, letterId: string): Promise<
     }
     await markLetterOpened(connection, letterId);
   });
-  await syncNotifications(services);
+  void syncNotifications(services);
 }
 
 export async function deleteLetter(services: Services, letterId: string): Promise<void> {
@@ -62,5 +62,5 @@ export async function deleteLetter(services: Services, letterId: string): Promis
     await readLetterDraft(connection, services.preferences);
     await deleteLetterRow(connection, letterId);
   });
-  await syncNotifications(services);
+  void syncNotifications(services);
 }
