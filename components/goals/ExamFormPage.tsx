@@ -87,7 +87,7 @@ export function ExamFormPage({ exam }: Props): ReactNode {
       />
       <SubjectField
         subjectId={fields.subjectId}
-        footnote="Link a subject to see your hours and cards for this exam."
+        footnote="Its hours and cards count towards this exam."
         onChange={(subjectId) => updateFields({ subjectId })}
       />
       {exam && (

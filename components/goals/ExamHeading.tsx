@@ -9,6 +9,8 @@ import { formatNumber } from '@/lib/text/format-count';
 
 type Props = { name: string; dateText: string; countdown: ExamCountdown };
 
+const MAX_LARGE_NAME_LENGTH = 32;
+
 function getCountdownText({ status, remainingDayCount }: ExamCountdown): [string, string] {
   if (status === 'completed') return ['', 'Completed'];
   if (status === 'today') return ['Today', 'Good luck!'];
@@ -19,22 +21,23 @@ function getCountdownText({ status, remainingDayCount }: ExamCountdown): [string
 export function ExamHeading({ name, dateText, countdown }: Props): ReactNode {
   const isUpcoming = countdown.status === 'upcoming';
   const isCompleted = countdown.status === 'completed';
+  const isLongName = name.length > MAX_LARGE_NAME_LENGTH;
   const [figure, caption] = getCountdownText(countdown);
   return (
     <View style={styles.heading}>
       <View style={styles.text}>
-        <AppText role="heading" variant="heading" style={styles.line}>
+        <AppText role="heading" variant={isLongName ? 'headline' : 'heading'} style={styles.line}>
           {name}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {dateText} · {isUpcoming ? `${countdown.percent}% of the way` : 'Summit reached'}
+          {isUpcoming ? `${dateText} · ${countdown.percent}% of the way` : dateText}
         </AppText>
       </View>
       <View
         accessible
         role="group"
         aria-label={`${figure} ${caption}`.trim()}
-        style={styles.countdown}
+        style={[styles.countdown, isLongName && styles.topAligned]}
       >
         {isCompleted ? (
           <Icon icon={Check} color="success" size={32} />
@@ -64,4 +67,5 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 4 },
   line: { textAlign: 'left' },
   countdown: { alignItems: 'flex-end' },
+  topAligned: { alignSelf: 'flex-start' },
 });

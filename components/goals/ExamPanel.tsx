@@ -24,7 +24,7 @@ type Props = {
   isLarge?: boolean;
 };
 
-const LARGE_CROP: MountainCrop = { top: 62, bottom: 484 };
+export const PANEL_CROP: MountainCrop = { top: 62, bottom: 484 };
 const TRAIL_CROP: MountainCrop = { top: 84, bottom: 464 };
 const SUMMIT_CROP: MountainCrop = { top: 62, bottom: 232 };
 const LARGE_ASPECT_RATIO = 1.3;
@@ -38,7 +38,7 @@ export function ExamPanel({ exam, today, isLarge }: Props): ReactNode {
   const { name, examDate, totalMinutes } = exam;
   const { status, progress, remainingDayCount } = getExamCountdown(exam, today);
   const hasFlag = status !== 'upcoming';
-  const date = formatNearbyDate(examDate, today, status === 'completed' ? 'd MMMM' : 'EEE d MMMM');
+  const date = formatNearbyDate(examDate, today, status === 'completed' ? 'd MMM' : 'EEE d MMMM');
   const subtitle = totalMinutes ? `${date} · ${formatMinutes(totalMinutes)} studied` : date;
 
   return (
@@ -52,7 +52,7 @@ export function ExamPanel({ exam, today, isLarge }: Props): ReactNode {
           progress={progress}
           hasFlag={hasFlag}
           height={Math.round(Math.min(contentWidth / LARGE_ASPECT_RATIO, MAX_LARGE_HEIGHT))}
-          crop={LARGE_CROP}
+          crop={PANEL_CROP}
           groundColor={surface}
           isAnimated
         />

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { useColors } from '@/context/ThemeContext';
 
+import { PANEL_CROP } from './ExamPanel';
 import { MountainScene } from './MountainScene';
 import { openNewExam } from './navigation';
 
@@ -23,15 +24,15 @@ export function GoalsEmptyState({ hasCompletedExams }: Props): ReactNode {
       <MountainScene
         progress={0}
         height={Math.round(height * SCENE_HEIGHT_SHARE)}
-        crop={{ top: 62, bottom: 484 }}
+        crop={PANEL_CROP}
         groundColor={surface}
       />
       <View style={styles.prompt}>
         <AppText role="heading" variant="heading" isCentered>
-          {hasCompletedExams ? 'Ready for the next climb?' : 'No exams yet — add one'}
+          {hasCompletedExams ? 'What’s next?' : 'No exams yet'}
         </AppText>
         <AppText variant="paragraph" color="textSecondary" isCentered style={styles.message}>
-          Set the date, and climb a little closer to the summit every day.
+          Add an exam, and climb a little closer to its summit every day.
         </AppText>
         <ActionButton label="New exam" icon={Plus} onPress={openNewExam} />
       </View>

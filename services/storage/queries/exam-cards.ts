@@ -1,6 +1,5 @@
 import { and, asc, count, desc, eq, gte, min, type SQL, sql } from 'drizzle-orm';
 
-import type { CardStage } from '@/lib/cards/card';
 import { toTimestamp } from '@/lib/time/local-date';
 import type { Connection } from '@/services/interfaces/database';
 import { type Card, cards, decks } from '@/services/storage/schema/cards';
@@ -8,7 +7,7 @@ import type { Exam } from '@/services/storage/schema/exams';
 
 import { matchDeckCards } from './decks';
 
-/** A position in the weakest-first order. */
+/** A position in the weakest-first order: most lapses, then lowest ease, then shortest interval. */
 export type WeaknessCursor = Pick<Card, 'lapses' | 'ease' | 'intervalDays' | 'position'>;
 
 export type ExamReviewCard = Pick<Card, 'id' | 'front' | 'back'> & {
@@ -19,33 +18,42 @@ export type ExamReviewCard = Pick<Card, 'id' | 'front' | 'back'> & {
 export type ExamCardCounts = {
   cardCount: number;
   learnedCount: number;
-  /** Cards that are not due until exam day or later. */
+  /** A late card is not due until exam day or later. */
   lateCount: number;
-  /** When the first of those cards falls due, which lowers `lateCount`. */
+  /** When the first late card falls due, which lowers `lateCount`. */
   firstLateDueAt: number | null;
 };
+
+/** Selects the late cards of the exam's subject, or only those that follow `cursor`. */
+type LateCardFilter = { exam: Exam; now: number; cursor?: WeaknessCursor };
+
+const { lapses, ease, intervalDays, position } = cards;
 
 function matchSubjectDecks({ subjectId }: Exam): SQL {
   return subjectId === null ? sql`false` : eq(decks.subjectId, subjectId);
 }
 
-/** On exam day, a card that is already due belongs to the ordinary review. */
-function matchLateCards({ examDate }: Exam, now: number): SQL {
-  return gte(cards.dueAt, Math.max(toTimestamp(examDate), now + 1));
+function matchLateCards({ exam, now, cursor }: LateCardFilter): SQL | undefined {
+  // On exam day, a card that is already due belongs to the ordinary review.
+  const minDueAt = Math.max(toTimestamp(exam.examDate), now + 1);
+  return and(
+    matchSubjectDecks(exam),
+    matchDeckCards(gte(cards.dueAt, minDueAt)),
+    cursor &&
+      sql`(-${lapses}, ${ease}, ${intervalDays}, ${position}) > (${-cursor.lapses}, ${cursor.ease}, ${cursor.intervalDays}, ${cursor.position})`,
+  );
 }
 
-async function countSubjectCards(
+async function summarizeCards(
   connection: Connection,
-  exam: Exam,
-  condition?: SQL,
-  stages?: CardStage[],
+  condition: SQL | undefined,
 ): Promise<{ cardCount: number; firstDueAt: number | null }> {
   const [row] = await connection
     .select({ cardCount: count(), firstDueAt: min(cards.dueAt) })
     .from(decks)
     // In SQLite, a cross join fixes `decks` as the outer loop, so other subjects are never read.
     .crossJoin(cards)
-    .where(and(matchSubjectDecks(exam), matchDeckCards(condition, stages)));
+    .where(condition);
   return row ?? { cardCount: 0, firstDueAt: null };
 }
 
@@ -54,9 +62,13 @@ export async function getExamCardCounts(
   exam: Exam,
   now: number,
 ): Promise<ExamCardCounts> {
-  const all = await countSubjectCards(connection, exam);
-  const learned = await countSubjectCards(connection, exam, undefined, ['learned']);
-  const late = await countSubjectCards(connection, exam, matchLateCards(exam, now));
+  const subjectDecks = matchSubjectDecks(exam);
+  const all = await summarizeCards(connection, and(subjectDecks, matchDeckCards()));
+  const learned = await summarizeCards(
+    connection,
+    and(subjectDecks, matchDeckCards(undefined, ['learned'])),
+  );
+  const late = await summarizeCards(connection, matchLateCards({ exam, now }));
   return {
     cardCount: all.cardCount,
     learnedCount: learned.cardCount,
@@ -67,25 +79,17 @@ export async function getExamCardCounts(
 
 export async function countLateCards(
   connection: Connection,
-  exam: Exam,
-  now: number,
+  filter: LateCardFilter,
 ): Promise<number> {
-  return (await countSubjectCards(connection, exam, matchLateCards(exam, now))).cardCount;
+  return (await summarizeCards(connection, matchLateCards(filter))).cardCount;
 }
 
-/**
- * The cards that are not due until exam day or later and follow `cursor`, weakest first: by most
- * lapses, then lowest ease, then shortest interval.
- */
+/** Weakest first. */
 export function listLateCards(
   connection: Connection,
-  exam: Exam,
-  { now, cursor, limit }: { now: number; cursor?: WeaknessCursor; limit: number },
+  filter: LateCardFilter,
+  limit: number,
 ): Promise<ExamReviewCard[]> {
-  const { lapses, ease, intervalDays, position } = cards;
-  const followsCursor =
-    cursor &&
-    sql`(-${lapses}, ${ease}, ${intervalDays}, ${position}) > (${-cursor.lapses}, ${cursor.ease}, ${cursor.intervalDays}, ${cursor.position})`;
   return connection
     .select({
       id: cards.id,
@@ -96,7 +100,7 @@ export function listLateCards(
     })
     .from(decks)
     .crossJoin(cards)
-    .where(and(matchSubjectDecks(exam), matchDeckCards(matchLateCards(exam, now)), followsCursor))
+    .where(matchLateCards(filter))
     .orderBy(desc(lapses), asc(ease), asc(intervalDays), asc(position))
     .limit(limit);
 }

@@ -1,6 +1,6 @@
 import { and, asc, eq, gte, lte } from 'drizzle-orm';
 
-import type { LocalDate } from '@/lib/time/local-date';
+import { addCalendarDays, type LocalDate, toTimestamp } from '@/lib/time/local-date';
 import type { Connection } from '@/services/interfaces/database';
 import { type Exam, exams } from '@/services/storage/schema/exams';
 import { sessions } from '@/services/storage/schema/sessions';
@@ -37,6 +37,8 @@ export async function getExamSessionTotals(
       eq(sessions.subjectId, subjectId),
       gte(sessions.startedAt, createdAt),
       lte(sessions.localDate, examDate),
+      // Ends the index scan. Time zones differ by up to 26 hours, so no matching session is later.
+      lte(sessions.startedAt, toTimestamp(addCalendarDays(examDate, 3))),
     ),
   );
 }
