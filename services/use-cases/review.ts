@@ -1,13 +1,8 @@
 import type { CardScope } from '@/lib/cards/card';
 import type { ReviewSession } from '@/lib/cards/review-session';
-import { type Grade, scheduleCard } from '@/lib/cards/schedule-card';
+import type { Grade } from '@/lib/cards/schedule-card';
 import { getNextMidnight } from '@/lib/time/local-date';
 import type { Connection } from '@/services/interfaces/database';
-import {
-  deleteReviewLog,
-  insertReviewLogs,
-  updateCardSchedule,
-} from '@/services/storage/queries/cards';
 import {
   countCardsDueBetween,
   countQueuedCards,
@@ -17,7 +12,7 @@ import {
 } from '@/services/storage/queries/due-cards';
 import type { Services } from '@/services/types';
 
-import { awardAchievements } from './award-achievements';
+import { recordGrade, revertGrade } from './record-grade';
 
 type SessionState = Pick<ReviewSession, 'scope' | 'earlyReview' | 'history' | 'card'>;
 
@@ -73,13 +68,8 @@ export async function gradeCard(
 
   return database.write(async (connection) => {
     const now = clock.now();
-    const schedule = scheduleCard(card, grade, now);
     const reviewLogId = createId();
-    await updateCardSchedule(connection, cardId, schedule);
-    await insertReviewLogs(connection, [
-      { id: reviewLogId, cardId, grade, reviewedAt: now, newInterval: schedule.intervalDays },
-    ]);
-    await awardAchievements(connection, 'review', now);
+    const schedule = await recordGrade(connection, { card, reviewLogId }, grade, now);
 
     const entry = { card, earlyReview, reviewLogId, grade, reviewedAt: now };
     const graded = {
@@ -108,10 +98,9 @@ export async function undoGrade(
   const entry = history.at(-1);
   if (!entry) throw new Error('undoGrade requires a session whose history is not empty');
 
-  const { card, earlyReview, reviewLogId } = entry;
+  const { card, earlyReview } = entry;
   return database.write(async (connection) => {
-    await updateCardSchedule(connection, card.id, card);
-    await deleteReviewLog(connection, reviewLogId);
+    await revertGrade(connection, entry);
     const state = { scope, earlyReview, card, history: history.slice(0, -1) };
     return readSession(connection, state, clock.now());
   });
