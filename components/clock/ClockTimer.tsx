@@ -63,7 +63,13 @@ export function ClockTimer({ timer, theme }: Props): ReactNode {
             </AppText>
           )}
         </View>
-        <AppText {...LINE_PROPS} variant="heading" weight="semibold" isTabular style={textStyle}>
+        <AppText
+          {...LINE_PROPS}
+          variant="heading"
+          weight="semibold"
+          isTabular
+          style={[textStyle, styles.countdown]}
+        >
           {formatCountdown(remainingSeconds)}
         </AppText>
       </View>
@@ -91,7 +97,8 @@ const styles = StyleSheet.create({
   },
   summary: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
-  lines: { flexShrink: 1, marginRight: 6 },
+  lines: { flexShrink: 1 },
+  countdown: { flexShrink: 0 },
   secondary: { opacity: 0.85 },
   button: {
     width: MIN_TOUCH_SIZE,

@@ -24,7 +24,7 @@ export function FlipCard({ digits, label, ...halfProps }: Props): ReactNode {
     height: cardHeight,
     borderRadius: cardHeight * CARD_RADIUS_RATIO,
     backgroundColor: halfProps.theme.lowerFlap,
-    boxShadow: `0 ${cardHeight * 0.04}px ${cardHeight * 0.12}px #00000038`,
+    boxShadow: `0 0 2px #0000002E, 0 ${cardHeight * 0.04}px ${cardHeight * 0.12}px #00000038`,
   };
 
   return (

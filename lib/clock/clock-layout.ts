@@ -14,7 +14,7 @@ const EXIT_BUTTON_CLEARANCE = 44;
 const SHEET_CONTENT_HEIGHT = 476;
 const MAX_SHEET_HEIGHT_RATIO = 0.62;
 const MAX_SHEET_WIDTH = 480;
-const SIDE_SHEET_WIDTH = 360;
+const SIDE_SHEET_WIDTH = 390;
 const MAX_SIDE_SHEET_WIDTH_RATIO = 0.56;
 
 /** Where the centre of the cards is, relative to the centre of the window, and their scale. */
