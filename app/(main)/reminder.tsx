@@ -12,9 +12,9 @@ import { useNotificationPermission } from '@/hooks/notifications/use-notificatio
 import { useNextReminder } from '@/hooks/reminder/use-next-reminder';
 import { usePreference, useUpdatePreference } from '@/hooks/use-preference';
 import { useToday } from '@/hooks/use-time';
-import { formatRelativeDate } from '@/lib/time/format-relative-date';
 import { HOUR_RANGE } from '@/lib/reminder/reminder-preference';
 import { formatReminderHour, formatReminderTime } from '@/lib/reminder/reminder-schedule';
+import { formatRelativeDate } from '@/lib/time/format-relative-date';
 import { toLocalDate } from '@/lib/time/local-date';
 import { saveReminder } from '@/services/use-cases/reminder';
 
