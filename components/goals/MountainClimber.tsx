@@ -10,7 +10,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useThemeScheme } from '@/context/ThemeContext';
 import type { TrailPosition } from '@/lib/goals/trail';
 
-import { CLIMBER_COLOR, MOUNTAIN_PALETTES, TRAIL_COLOR } from './mountain-artwork';
+import { CLIMBER_COLOR, MOUNTAIN_PALETTES, MOUNTAIN_WIDTH, TRAIL_COLOR } from './mountain-artwork';
 
 type Props = {
   position: DerivedValue<TrailPosition>;
@@ -39,7 +39,7 @@ export function MountainClimber({ position, legSwing, scale }: Props): ReactNode
     const { x, y, direction } = position.get();
     return {
       transform: [
-        { translateX: (x - HALF_WIDTH) * scale },
+        { translateX: (x - MOUNTAIN_WIDTH / 2) * scale },
         { translateY: (y - HALF_HEIGHT) * scale },
         { scaleX: direction },
       ],
@@ -73,4 +73,4 @@ export function MountainClimber({ position, legSwing, scale }: Props): ReactNode
   );
 }
 
-const styles = StyleSheet.create({ climber: { position: 'absolute', top: 0, left: 0 } });
+const styles = StyleSheet.create({ climber: { position: 'absolute', top: 0 } });

@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { createTrailPath, getTrailPosition, TRAIL_LENGTH } from '@/lib/goals/trail';
+import { createMarkerPath, createTrailPath, getTrailPosition, TRAIL_LENGTH } from '@/lib/goals/trail';
 
 import {
   ARTWORK_LEFT,
@@ -77,12 +77,7 @@ export function MountainScene({
     Math.cos(((progress - walkedProgress.get()) * TRAIL_LENGTH * Math.PI) / STRIDE_LENGTH),
   );
   const trailProps = useAnimatedProps(() => ({ d: createTrailPath(position.get()) }));
-  const markerProps = useAnimatedProps(() => ({
-    d: position
-      .get()
-      .passedPoints.map(({ x, y }) => `M${x - 4} ${y}a4 4 0 1 0 8 0a4 4 0 1 0 -8 0z`)
-      .join(''),
-  }));
+  const markerProps = useAnimatedProps(() => ({ d: createMarkerPath(position.get()) }));
 
   const scale = height / (bottom - top);
   const trailWidth = MOUNTAIN_WIDTH * scale;
@@ -100,7 +95,7 @@ export function MountainScene({
         groundColor={groundColor}
       />
       {/* A changed path redraws its whole Svg, so the moving parts have their own. */}
-      <View style={[styles.movingLayer, { top: -top * scale, marginLeft: -trailWidth / 2 }]}>
+      <View style={[styles.movingLayer, { top: -top * scale, width: trailWidth }]}>
         <Svg
           width={trailWidth}
           height={TRAIL_VIEW_HEIGHT * scale}
@@ -128,6 +123,7 @@ export function MountainScene({
 }
 
 const styles = StyleSheet.create({
-  scene: { width: '100%', overflow: 'hidden', pointerEvents: 'none' },
-  movingLayer: { position: 'absolute', left: '50%' },
+  // Centring, unlike `left`, gives the same positions in a right-to-left layout.
+  scene: { width: '100%', alignItems: 'center', overflow: 'hidden', pointerEvents: 'none' },
+  movingLayer: { position: 'absolute', alignItems: 'center' },
 });

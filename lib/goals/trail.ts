@@ -49,3 +49,9 @@ export function createTrailPath(position: TrailPosition): string {
   'worklet';
   return `M${[...position.passedPoints, position].map(({ x, y }) => `${x} ${y}`).join('L')}`;
 }
+
+/** The SVG path of a circle at each point that `position` has passed. */
+export function createMarkerPath({ passedPoints }: TrailPosition): string {
+  'worklet';
+  return passedPoints.map(({ x, y }) => `M${x - 4} ${y}a4 4 0 1 0 8 0a4 4 0 1 0 -8 0z`).join('');
+}
