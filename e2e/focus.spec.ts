@@ -1,12 +1,9 @@
 import { expect, openEmptyApp, pressControl, test } from '@/e2e/support/test';
-import { startFirstSession } from '@/e2e/support/timer';
+import { holdStepper, startFirstSession } from '@/e2e/support/timer';
 
 test('a one-minute session is still saved after a restart', async ({ page }) => {
   await openEmptyApp(page, '/timer-settings');
-  await page.getByRole('button', { name: 'Decrease Focus' }).hover();
-  await page.mouse.down();
-  await expect(page.getByText('1 min', { exact: true })).toBeVisible({ timeout: 20_000 });
-  await page.mouse.up();
+  await holdStepper(page, 'Decrease Focus', '1 min');
   await pressControl(page, 'Back');
   await startFirstSession(page);
 

@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
@@ -21,43 +21,14 @@ type Props = {
   onChange: (value: number) => void;
 };
 
-type StepButtonProps = {
-  label: string;
-  icon: typeof Plus;
-  isDisabled: boolean;
-  onStep: () => void;
-};
+type Direction = -1 | 1;
 
 const REPEAT_INTERVAL_MS = 70;
 
-/** Steps once on a press, and repeatedly while held. */
-function StepButton({ label, icon, isDisabled, onStep }: StepButtonProps): ReactNode {
-  const styles = useStyles();
-  const [isHeld, setIsHeld] = useState(false);
-  const repeatStep = useEffectEvent(() => (isDisabled ? setIsHeld(false) : onStep()));
-
-  useEffect(() => {
-    if (!isHeld) return undefined;
-    const intervalId = setInterval(() => repeatStep(), REPEAT_INTERVAL_MS);
-    return () => clearInterval(intervalId);
-  }, [isHeld]);
-
-  return (
-    <PressableScale
-      aria-label={label}
-      disabled={isDisabled}
-      isRepeatable
-      onPress={onStep}
-      onLongPress={() => setIsHeld(true)}
-      onPressOut={() => setIsHeld(false)}
-      style={[styles.button, isDisabled && styles.disabled]}
-    >
-      <Icon icon={icon} size={18} />
-    </PressableScale>
-  );
-}
-
-/** A number with "Decrease <title>" and "Increase <title>" buttons, for use in a `RowGroup`. */
+/**
+ * A number with "Decrease <title>" and "Increase <title>" buttons, for use in a `RowGroup`. A held
+ * button repeats, and calls `onChange` once on release.
+ */
 export function StepperRow({
   title,
   value,
@@ -67,11 +38,52 @@ export function StepperRow({
   onChange,
 }: Props): ReactNode {
   const styles = useStyles();
+  const [heldDirection, setHeldDirection] = useState<Direction | null>(null);
+  const [repeatCount, setRepeatCount] = useState(0);
 
-  function handleStep(difference: number): void {
-    const newValue = Math.min(Math.max(value + difference, range.min), range.max);
+  useEffect(() => {
+    if (heldDirection === null) return undefined;
+    const intervalId = setInterval(() => setRepeatCount((count) => count + 1), REPEAT_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [heldDirection]);
+
+  function getSteppedValue(stepCount: number): number {
+    return Math.min(Math.max(value + stepCount * step, range.min), range.max);
+  }
+
+  const displayedValue = heldDirection ? getSteppedValue(heldDirection * repeatCount) : value;
+
+  function commitValue(newValue: number): void {
     onChange(newValue);
     AccessibilityInfo.announceForAccessibility(formatValue(newValue));
+  }
+
+  function handleHold(direction: Direction): void {
+    setRepeatCount(1);
+    setHeldDirection(direction);
+  }
+
+  function handleRelease(): void {
+    if (heldDirection === null) return;
+    setHeldDirection(null);
+    commitValue(displayedValue);
+  }
+
+  function renderButton(direction: Direction): ReactNode {
+    const isDisabled = getSteppedValue(direction) === value;
+    return (
+      <PressableScale
+        aria-label={`${direction === 1 ? 'Increase' : 'Decrease'} ${title}`}
+        disabled={isDisabled}
+        isRepeatable
+        onPress={() => commitValue(getSteppedValue(direction))}
+        onLongPress={() => handleHold(direction)}
+        onPressOut={handleRelease}
+        style={[styles.button, isDisabled && styles.disabled]}
+      >
+        <Icon icon={direction === 1 ? Plus : Minus} size={18} />
+      </PressableScale>
+    );
   }
 
   return (
@@ -79,12 +91,7 @@ export function StepperRow({
       title={title}
       trailing={
         <View style={styles.stepper}>
-          <StepButton
-            label={`Decrease ${title}`}
-            icon={Minus}
-            isDisabled={value <= range.min}
-            onStep={() => handleStep(-step)}
-          />
+          {renderButton(-1)}
           <AppText
             variant="callout"
             isCentered
@@ -92,14 +99,9 @@ export function StepperRow({
             maxFontSizeMultiplier={1.3}
             style={styles.value}
           >
-            {formatValue(value)}
+            {formatValue(displayedValue)}
           </AppText>
-          <StepButton
-            label={`Increase ${title}`}
-            icon={Plus}
-            isDisabled={value >= range.max}
-            onStep={() => handleStep(step)}
-          />
+          {renderButton(1)}
         </View>
       }
     />

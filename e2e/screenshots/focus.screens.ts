@@ -1,6 +1,6 @@
 import { captureScreen } from '@/e2e/support/capture-screen';
 import { openApp, openEmptyApp, pressControl, test } from '@/e2e/support/test';
-import { startFirstSession } from '@/e2e/support/timer';
+import { holdStepper, startFirstSession } from '@/e2e/support/timer';
 
 test('a session with sample data', async ({ page }) => {
   await openApp(page, '/?data=sample');
@@ -30,6 +30,7 @@ test('a first session', async ({ page }) => {
   await captureScreen(page, 'focus-notifications-off');
 
   await page.clock.fastForward('25:00');
+  await page.getByText('Achievement earned').waitFor();
   await captureScreen(page, 'focus-complete');
 });
 
@@ -49,7 +50,7 @@ test('settings, then the longest session', async ({ page }) => {
   await captureScreen(page, 'timer-settings');
 
   await pressControl(page, '90 / 20', 'radio');
-  await page.getByRole('button', { name: 'Increase Focus' }).click({ clickCount: 30 });
+  await holdStepper(page, 'Increase Focus', '120 min');
   await pressControl(page, 'Back');
   await captureScreen(page, 'focus-longest');
 });

@@ -25,7 +25,7 @@ export function useTimerPermissionPrompt(): () => void {
     const { granted, canAskAgain } = await notifications.getPermission();
     if (granted) return;
     showToast({
-      message: 'Notifications are off, so the timer only rings while Switchback is open.',
+      message: 'Notifications are off. The timer only rings in the app.',
       action: { label: canAskAgain ? 'Turn on' : 'Settings', onPress: enableNotifications },
     });
     await preferences.update('notifications', { hasShownDisabledNotice: true });

@@ -80,7 +80,7 @@ export function useTimerCommands(): TimerCommands {
     return queryClient.getQueryData<TimerState>(TIMER_QUERY_KEY);
   }
 
-  function storeCommand(command: TimerCommand, now: number): void {
+  function storeCommand(command: TimerCommand | null, now: number): void {
     void updateTimer(services, command, now)
       .catch((error: unknown) => reportFailure(error, 'Couldn’t update the timer.'))
       .then((sessionCount) =>
@@ -90,11 +90,14 @@ export function useTimerCommands(): TimerCommands {
       );
   }
 
-  /** Returns false if the displayed phase has ended: the press was not meant for the next one. */
+  /** If the displayed phase has ended, only completes it and returns false: `command` is stale. */
   function runCommand(command: TimerCommand, now = services.clock.now()): boolean {
     const timer = getDisplayedTimer();
     const hasEnded = hasReachedZero(timer?.countdown ?? null, now);
-    if (hasEnded && command.type !== 'selectSubject') return false;
+    if (hasEnded && command.type !== 'selectSubject') {
+      storeCommand(null, now);
+      return false;
+    }
 
     void queryClient.cancelQueries({ queryKey: TIMER_QUERY_KEY });
     queryClient.setQueryData(

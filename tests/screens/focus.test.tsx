@@ -210,8 +210,10 @@ describe('settings', () => {
   test('holding a stepper stops at its limit', async () => {
     const services = await openSettings();
 
-    fireEvent(screen.getByRole('button', { name: 'Decrease Short break' }), 'longPress');
-    for (let step = 0; step < 8; step += 1) await advanceClock(100);
+    const button = screen.getByRole('button', { name: 'Decrease Short break' });
+    fireEvent(button, 'longPress');
+    await advanceClock(SECOND_MS);
+    await act(async () => fireEvent(button, 'pressOut'));
 
     expect(await services.preferences.read('timer')).toMatchObject({ shortMin: 1 });
   });
