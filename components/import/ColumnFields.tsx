@@ -43,7 +43,7 @@ export function ColumnFields({
 
   return (
     <>
-      <RowGroup>
+      <RowGroup title="Columns">
         <ListRow
           title="Front"
           value={getColumnName(frontColumn)}

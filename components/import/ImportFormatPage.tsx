@@ -3,9 +3,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { Panel } from '@/components/ui/Panel';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { ROW_SEPARATOR_CHOICES, SIDE_SEPARATOR_CHOICES } from '@/lib/import/describe-import';
@@ -42,6 +44,7 @@ const TOGGLES = [
   },
 ] as const;
 
+const EXCERPT_LINE_COUNT = 3;
 const NO_CARDS_MESSAGE = {
   title: 'No new cards with these settings',
   body: 'Check both separators and the columns.',
@@ -49,7 +52,7 @@ const NO_CARDS_MESSAGE = {
 
 /** Overrides what was detected, below a live preview of the first card. */
 export function ImportFormatPage({
-  outcome: { preview, problem, encodingSample },
+  outcome: { preview, problem, encodingSample, excerpt },
   options,
   isBusy,
   onChange,
@@ -88,19 +91,20 @@ export function ImportFormatPage({
       {firstCard ? (
         <PreviewCard card={firstCard} />
       ) : (
-        <Notice
-          icon={TriangleAlert}
-          iconColor="accent"
-          title={message.title}
-          message={message.body}
-        />
-      )}
-      {preview && (
-        <ColumnFields
-          columns={preview.columns}
-          sides={{ ...preview.appliedOptions, ...options }}
-          onChange={updateOptions}
-        />
+        <>
+          {' '}
+          <Notice
+            icon={TriangleAlert}
+            iconColor="accent"
+            title={message.title}
+            message={message.body}
+          />
+          <Panel>
+            <AppText variant="paragraph" numberOfLines={EXCERPT_LINE_COUNT}>
+              {excerpt}
+            </AppText>
+          </Panel>
+        </>
       )}
       <SeparatorField
         title="Between front and back"
@@ -114,13 +118,20 @@ export function ImportFormatPage({
         value={rowSeparator}
         onChange={(value) => updateOptions({ rowSeparator: value })}
       />
+      {preview && (
+        <ColumnFields
+          columns={preview.columns}
+          sides={{ ...preview.appliedOptions, ...options }}
+          onChange={updateOptions}
+        />
+      )}
       <RowGroup title="Text">
         {TOGGLES.filter(({ name }) => name !== 'hasQuoting' || rowSeparator === '\n').map(
           ({ name, ...labels }) => (
             <ToggleRow
               key={name}
               {...labels}
-              // Quoting is the default that a quote problem leaves unreported.
+              // Without a preview nothing was detected, and only quoting defaults to on.
               isOn={shownOptions[name] ?? name === 'hasQuoting'}
               onChange={(isOn) => updateOptions({ [name]: isOn })}
             />

@@ -5,12 +5,12 @@ import { AccessibilityInfo } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FigureStrip } from '@/components/ui/FigureStrip';
 import { IconTile } from '@/components/ui/IconTile';
 import { Page } from '@/components/ui/Page';
 import { useColors } from '@/context/ThemeContext';
-import { describePace } from '@/lib/import/describe-import';
 import type { DailyPace } from '@/lib/import/spread-due-dates';
-import { formatCount } from '@/lib/text/format-count';
+import { formatCount, formatNumber } from '@/lib/text/format-count';
 
 export type ImportResult = {
   deckId: string;
@@ -28,18 +28,24 @@ export function ImportResultPage({ result, onImportMore }: Props): ReactNode {
   const colors = useColors();
   const { deckId, deckName, cardCount, skippedCount, pace, hasOtherDecks } = result;
   const title = `${formatCount(cardCount, 'card')} imported`;
-  const paceText = pace === 'all' ? '' : ` ${describePace(cardCount, pace)}`;
-  const skippedText = skippedCount === 0 ? '' : ` ${formatCount(skippedCount, 'row')} skipped.`;
+  const figures = [
+    { value: formatNumber(pace === 'all' ? cardCount : pace), label: 'due today' },
+    ...(pace === 'all' ? [] : [{ value: formatNumber(cardCount - pace), label: 'due later' }]),
+    { value: formatNumber(skippedCount), label: 'skipped' },
+  ];
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   return (
     <Page variant="modal">
       <EmptyState
         picture={<IconTile icon={Check} tint={colors.success} size={80} />}
         title={title}
-        message={`Added to “${deckName}”.${skippedText}${paceText}`}
+        message={`Added to “${deckName}”.`}
       >
+        <FigureStrip figures={figures} />
         <ActionButton
           label="Review now"
           onPress={() => router.replace({ pathname: '/review', params: { deckId } })}

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/motion';
 import { useImportCards } from '@/hooks/import/use-import-cards';
 import { useImportDestination } from '@/hooks/import/use-import-destination';
 import { useImportPreview } from '@/hooks/import/use-import-preview';
@@ -41,6 +42,7 @@ export function ImportSteps({
   const [step, setStep] = useState<ImportStep>('preview');
   const [deckNames, setDeckNames] = useState<PreviewSettings['deckNames']>();
   const [pace, setPace] = useState<DailyPace>('all');
+  const [previewOpenedAt, setPreviewOpenedAt] = useState(() => performance.now());
   const destination = useImportDestination(initialDeckId);
   const deckId = destination.deck?.id ?? null;
   const { query, progress } = useImportPreview(source, { options, deckNames, deckId });
@@ -53,7 +55,13 @@ export function ImportSteps({
   const newDeckName = destination.name ?? suggestDeckName(selectedDeckNames, fileName);
 
   function showPreview(): void {
+    setPreviewOpenedAt(performance.now());
     setStep('preview');
+  }
+
+  function handleImport(request: ImportRequest): void {
+    // Import appears where the previous page's button was, so a double tap would skip the preview.
+    if (performance.now() - previewOpenedAt >= DOUBLE_TAP_INTERVAL_MS) saving.startImport(request);
   }
 
   function handleOptions(newOptions: ParseOptions): void {
@@ -164,7 +172,7 @@ export function ImportSteps({
       onChangePace={setPace}
       onJoinExtraLines={() => handleOptions({ ...options, joinsExtraLines: true })}
       onOpenStep={setStep}
-      onImport={saving.startImport}
+      onImport={handleImport}
       onBack={onBack}
     />
   );

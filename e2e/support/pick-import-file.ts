@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/motion';
+
 import { pressControl } from './test';
 
 /** Answers the import screen's file picker. */
@@ -9,4 +11,6 @@ export async function pickImportFile(page: Page, name: string, content: string |
   await (
     await fileChooser
   ).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+  await page.getByRole('button', { name: 'Back', exact: true }).waitFor();
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
 }

@@ -1,5 +1,4 @@
 import { type CardSides, MAX_CARD_SIDE_LENGTH } from '@/lib/cards/card';
-
 import { countCharacters } from '@/lib/text/count-characters';
 
 import { listClozeNumbers, renderCloze } from './cloze';

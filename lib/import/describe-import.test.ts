@@ -19,9 +19,9 @@ it.each([
 });
 
 it.each([
-  ['a\tb', 'Tab'],
-  ['a = b', 'Split at “=”'],
-  ['Word,Reading,Meaning\na,b,<b>c</b>', 'Comma · Columns 1 and 3 of 3 · HTML'],
+  ['a\tb', 'Split by tab'],
+  ['a = b', 'Split by “=”'],
+  ['Word,Reading,Meaning\na,b,<b>c</b>', 'Split by comma · Columns 1 and 3 of 3 · HTML'],
 ])('describes the format of %j', (text, expectedDescription) => {
   expect(describeFormat(parseCardText(text))).toBe(expectedDescription);
 });

@@ -1,5 +1,5 @@
-import { MAX_TITLE_LENGTH } from '@/lib/text/validate-text';
 import { formatCount, formatNumber } from '@/lib/text/format-count';
+import { MAX_TITLE_LENGTH } from '@/lib/text/validate-text';
 
 import type { SourceDeck } from './select-cards';
 import type { DailyPace } from './spread-due-dates';
@@ -24,7 +24,7 @@ export const ROW_SEPARATOR_CHOICES: SeparatorChoice[] = [
 
 const DEFAULT_DECK_NAME = 'Imported cards';
 
-/** "Comma · Columns 1 and 3 of 5 · HTML". It names the columns whenever some are left out. */
+/** "Split by comma · Columns 1 and 3 of 5 · HTML". It names the columns whenever some are left out. */
 export function describeFormat({
   appliedOptions,
   columns,
@@ -33,7 +33,7 @@ export function describeFormat({
   const separatorLabel = SIDE_SEPARATOR_CHOICES.find(({ value }) => value === separator)?.label;
   const hasOtherColumns = columns.filter(({ sample }) => sample !== '').length > 2;
   return [
-    separatorLabel ?? `Split at “${separator.trim()}”`,
+    `Split by ${separatorLabel?.toLowerCase() ?? `“${separator.trim()}”`}`,
     hasOtherColumns && `Columns ${frontColumn} and ${backColumn} of ${columns.length}`,
     isHtml && 'HTML',
   ]

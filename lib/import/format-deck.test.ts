@@ -1,6 +1,7 @@
+import fc from 'fast-check';
+
 import type { CardSides } from '@/lib/cards/card';
 
-import fc from 'fast-check';
 
 import { formatCardRows, formatDeckHeader, getExportFileName } from './format-deck';
 import { parseCards } from './parse-cards';

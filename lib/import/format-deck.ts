@@ -1,6 +1,7 @@
+import Papa from 'papaparse';
+
 import type { CardSides } from '@/lib/cards/card';
 
-import Papa from 'papaparse';
 
 /** Anki's note type for a plain front and back, in which cloze markers are ordinary text. */
 export const BASIC_NOTE_TYPE = 'Basic';

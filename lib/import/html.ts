@@ -1,6 +1,7 @@
+import { Parser } from 'htmlparser2';
+
 import type { CardSides } from '@/lib/cards/card';
 
-import { Parser } from 'htmlparser2';
 
 import type { MediaCounts } from './types';
 

@@ -1,5 +1,4 @@
 import { MAX_CARD_SIDE_LENGTH } from '@/lib/cards/card';
-
 import { formatNumber } from '@/lib/text/format-count';
 
 import type { BinaryKind, ImportProblem } from './import-error';

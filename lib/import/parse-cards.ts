@@ -7,12 +7,11 @@ import { MAX_IMPORT_CARDS } from './limits';
 import { joinExtraLines } from './notes';
 import { hasLiteralQuotes, spansCardLines } from './quotes';
 import { isBlankRow, readRowBatches } from './read-rows';
-import { readText } from './read-text';
+import { DEFAULT_ENCODING, readText } from './read-text';
 import { runSteps, type Steps } from './run-steps';
 import { detectDialect } from './separators';
 import type { Dialect, ParseOptions, ParseResult, Row, SkipReason } from './types';
 
-const DEFAULT_ENCODING = 'utf-8';
 const MAX_EXCERPT_LENGTH = 100;
 const SAMPLE_ROW_COUNT = 1000;
 /** A spreadsheet can append a million blank rows; listing all of them would exhaust memory. */

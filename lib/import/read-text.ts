@@ -4,6 +4,8 @@ import { countLineBreaks } from './count-line-breaks';
 import { type BinaryKind, ImportError } from './import-error';
 import { MAX_IMPORT_BYTES } from './limits';
 
+export const DEFAULT_ENCODING = 'utf-8';
+
 const SIGNATURE_WINDOW_BYTES = 8192;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const ZIP_ENTRY_NAMES: [string, BinaryKind][] = [
@@ -20,6 +22,8 @@ const SIGNATURES: [RegExp, BinaryKind][] = [
 ];
 // UTF-16 without a byte order mark decodes to a NUL beside each ASCII character.
 const MISDECODED_PATTERN = /\uFFFD|\0[^\0]\0|\n\0[^\0]|\0\n[^\0]/;
+
+const EXCERPT_LENGTH = 400;
 
 function findBinaryKind(bytes: Uint8Array): BinaryKind | undefined {
   const head = legacyHookDecode(bytes.subarray(0, SIGNATURE_WINDOW_BYTES), 'windows-1252');
@@ -67,4 +71,10 @@ export function readText(source: Uint8Array | string, encoding: string): string 
     throw new ImportError({ code: 'wrong_encoding', encoding, line });
   }
   return text.replace(/\0/g, '');
+}
+
+/** Returns the start of `source` as text, without validating it. */
+export function readExcerpt(source: Uint8Array | string, encoding = DEFAULT_ENCODING): string {
+  const head = source.slice(0, EXCERPT_LENGTH);
+  return (typeof head === 'string' ? head : decodeBytes(head, encoding)).trim();
 }

@@ -2,7 +2,7 @@ import type { CardSides } from '@/lib/cards/card';
 import { findEncodingSample } from '@/lib/import/encodings';
 import { ImportError, type ImportProblem } from '@/lib/import/import-error';
 import { parseCardsInSteps } from '@/lib/import/parse-cards';
-import { assertByteCount } from '@/lib/import/read-text';
+import { assertByteCount, readExcerpt } from '@/lib/import/read-text';
 import { runStepsAsync, type TaskControls, throwIfAborted } from '@/lib/import/run-steps';
 import {
   type CardSelection,
@@ -36,6 +36,8 @@ export type ImportPreview = CardSelection &
 export type PreviewOutcome = {
   /** Null for pasted text, which has no encoding. */
   encodingSample: Uint8Array | null;
+  /** The start of the text, in which the user can find its separators. */
+  excerpt: string;
 } & ({ preview: ImportPreview; problem: null } | { preview: null; problem: ImportProblem });
 
 /** The share of the progress bar that parsing takes; finding duplicates takes the rest. */
@@ -76,9 +78,11 @@ export async function previewImport(
   }: PreviewSettings & TaskControls & { source: ImportSource },
 ): Promise<PreviewOutcome> {
   let encodingSample: Uint8Array | null = null;
+  let excerpt = '';
   try {
     const content = await readSource(source);
     if (typeof content !== 'string') encodingSample = findEncodingSample(content);
+    excerpt = readExcerpt(content, options.encoding);
     const result = await runStepsAsync(parseCardsInSteps(content, options), {
       signal,
       onProgress: (progress) => onProgress?.(progress * PARSE_SHARE),
@@ -99,9 +103,9 @@ export async function previewImport(
       extraLineCount,
       sourceDecks,
     };
-    return { encodingSample, preview, problem: null };
+    return { encodingSample, excerpt, preview, problem: null };
   } catch (error) {
     if (!(error instanceof ImportError)) throw error;
-    return { encodingSample, preview: null, problem: error.problem };
+    return { encodingSample, excerpt, preview: null, problem: error.problem };
   }
 }

@@ -59,6 +59,17 @@ test('the preview saves nothing', async () => {
   expect(await readRows(services, decks)).toEqual([]);
 });
 
+test('a double tap on Preview cards does not import', async () => {
+  await renderApp(services, '/import');
+  await enterText('Or paste text', 'sol,sun');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Preview cards' }));
+  await waitForIdle();
+  await pressControl('Import 1 card');
+
+  expect(await readPairs()).toEqual([]);
+});
+
 test('a new deck is named after the file', async () => {
   await previewFile('Spanish verbs.csv', Buffer.from('ir,go'));
 
