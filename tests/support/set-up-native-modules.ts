@@ -16,6 +16,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 72 }),
 }));
 
+// Where Node's Buffer exists, this package assumes Node's TextDecoder too. A phone has neither.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined });
+  const actualModule = jest.requireActual<object>('@exodus/bytes/encoding-lite.js');
+  Object.assign(globalThis, { Buffer });
+  return actualModule;
+});
+
 // expo-router's testing library installs a partial Reanimated mock that breaks the bottom sheet.
 jest.dontMock('react-native-reanimated');
 jest.requireActual<{ setUpTests: () => void }>('react-native-reanimated').setUpTests();
