@@ -2,10 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { THEME_COLORS } from '@/constants/colors';
-import { countCharacters } from '@/lib/text/count-characters';
 import { formatMinutes } from '@/lib/time/format-time';
 
-import { CARD_INSET, listCardFigures, type TemplateProps, toPoints } from './card-layout';
+import {
+  CARD_INSET,
+  fitFontSize,
+  listCardFigures,
+  type TemplateProps,
+  toPoints,
+} from './card-layout';
 import { CardHeader } from './CardHeader';
 import { CardText } from './CardText';
 
@@ -13,7 +18,6 @@ export const PAPER_COLOR = '#F3EBDB';
 
 const { text: INK_COLOR, textSecondary: LABEL_COLOR, accent: ACCENT_COLOR } = THEME_COLORS.light;
 const INTRODUCTIONS = { day: 'Today', week: 'This week', month: 'This month' };
-const MAX_FULL_SIZE_LENGTH = 16;
 
 /** A sentence in serif type above a ruled table. */
 export function PaperTemplate({ summary }: TemplateProps): ReactNode {
@@ -40,10 +44,10 @@ export function PaperTemplate({ summary }: TemplateProps): ReactNode {
             {label.toUpperCase()}
           </CardText>
           <CardText
-            size={countCharacters(value) > MAX_FULL_SIZE_LENGTH ? 15 : 23}
+            size={fitFontSize(value, 23, 14)}
             weight="serif"
             color={INK_COLOR}
-            numberOfLines={3}
+
             style={styles.value}
           >
             {value}

@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MountainScene } from '@/components/goals/MountainScene';
+import { applyOpacity } from '@/constants/colors';
 import { ThemeContext } from '@/context/ThemeContext';
 import { usePreference } from '@/hooks/use-preference';
 import { calculateGoalProgress } from '@/lib/stats/daily-goal';
 import { formatMinutes } from '@/lib/time/format-time';
 
-import { CARD_HEIGHT, CARD_INSET, type TemplateProps, toPoints } from './card-layout';
+import { CARD_INSET, type TemplateProps, toPoints } from './card-layout';
 import { CardFigures } from './CardFigures';
 import { CardHeader } from './CardHeader';
 import { CardText } from './CardText';
@@ -30,17 +31,21 @@ export function SummitTemplate({ summary }: TemplateProps): ReactNode {
           groundColor={GROUND_COLOR}
         />
       </ThemeContext>
-      <LinearGradient
-        colors={[`${GROUND_COLOR}00`, GROUND_COLOR]}
-        locations={[0, 0.5]}
-        style={[styles.fade, { height: toPoints(2 * (CARD_HEIGHT - SCENE_HEIGHT) + 10) }]}
-      />
-      <View style={[styles.content, { padding: toPoints(CARD_INSET), gap: toPoints(6) }]}>
-        <CardHeader summary={summary} backgroundColor={GROUND_COLOR} />
-        <CardText size={48} weight="bold" tracking={-0.035} style={styles.total}>
-          {formatMinutes(summary.totalMinutes)}
-        </CardText>
-        <CardFigures summary={summary} />
+      <View style={styles.content}>
+        <View style={{ padding: toPoints(CARD_INSET), gap: toPoints(6) }}>
+          <CardHeader summary={summary} backgroundColor={GROUND_COLOR} />
+          <CardText size={48} weight="bold" tracking={-0.035}>
+            {formatMinutes(summary.totalMinutes)}
+          </CardText>
+        </View>
+        {/* The shade grows with the figures, so a long subject stays legible over the trail. */}
+        <LinearGradient
+          colors={[applyOpacity(GROUND_COLOR, 0), GROUND_COLOR]}
+          locations={[0, 0.45]}
+          style={{ padding: toPoints(CARD_INSET), paddingTop: toPoints(36) }}
+        >
+          <CardFigures summary={summary} />
+        </LinearGradient>
       </View>
     </View>
   );
@@ -48,7 +53,5 @@ export function SummitTemplate({ summary }: TemplateProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flex: 1, backgroundColor: GROUND_COLOR },
-  fade: { position: 'absolute', left: 0, right: 0, bottom: 0 },
-  content: StyleSheet.absoluteFill,
-  total: { flex: 1 },
+  content: { ...StyleSheet.absoluteFill, justifyContent: 'space-between' },
 });

@@ -41,7 +41,7 @@ export function TemplatePicker({ value, onChange }: Props): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  picker: { flexDirection: 'row', justifyContent: 'center', gap: 10 },
+  picker: { flexDirection: 'row', justifyContent: 'center', gap: 10, paddingBottom: 4 },
   option: { alignItems: 'center', gap: 2 },
   ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.small + 2 },
   selectedRing: { borderColor: colors.primary },

@@ -25,6 +25,7 @@ const PLOT_TOP = 8;
 const PLOT_HEIGHT = 132;
 const CHART_HEIGHT = PLOT_TOP + PLOT_HEIGHT + 22;
 const AXIS_WIDTH = 30;
+const DIMMED_OPACITY = 0.42;
 
 export function BarChart({
   summary: { bars, slices },
@@ -68,6 +69,7 @@ export function BarChart({
               strokeDasharray="3 4"
             />
           )}
+          {/* An opaque base keeps the grid lines from showing through dimmed bars. */}
           {hasDimmedBars && (
             <BarPaths
               stacks={bars.map(({ minutes }) => [minutes])}
@@ -77,9 +79,9 @@ export function BarChart({
           )}
           <BarPaths
             stacks={stacks}
-            colors={barColors}
+            colors={hasDimmedBars && !isBySubject ? [colors.textSecondary] : barColors}
             plot={plot}
-            opacity={hasDimmedBars ? 0.32 : 1}
+            opacity={hasDimmedBars ? DIMMED_OPACITY : 1}
           />
           {hasDimmedBars && (
             <BarPaths

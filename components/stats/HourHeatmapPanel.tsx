@@ -15,7 +15,7 @@ import { useChartWidth } from './use-chart-width';
 
 type Props = { grid: number[][] };
 
-const WEEKDAY_LABEL_WIDTH = 16;
+const WEEKDAY_LABEL_WIDTH = 30;
 const HOUR_LABEL_HEIGHT = 18;
 const CELL_GAP = 2;
 
@@ -52,18 +52,22 @@ export function HourHeatmapPanel({ grid }: Props): ReactNode {
           width={width}
           height={height}
         />
-        {listWeekdayNames(locale.getFirstWeekday()).map((name, rowIndex) => (
-          <ChartLabel
-            key={name}
-            text={name.charAt(0)}
-            x={5}
-            y={(rowIndex + 0.5) * cellPitch - CELL_GAP / 2}
-          />
-        ))}
+        {listWeekdayNames(locale.getFirstWeekday()).map(
+          (name, rowIndex) =>
+            rowIndex % 2 === 0 && (
+              <ChartLabel
+                key={name}
+                text={name}
+                align="left"
+                x={0}
+                y={(rowIndex + 0.5) * cellPitch - CELL_GAP / 2}
+              />
+            ),
+        )}
         {createHourLabels(uses24HourClock).map(
           ({ axisLabel }, hour) =>
             axisLabel !== null && (
-              <ChartLabel key={hour} text={axisLabel} x={getX(hour)} y={height - 7} align="left" />
+              <ChartLabel key={hour} text={axisLabel} x={getX(hour + 0.5)} y={height - 7} />
             ),
         )}
       </View>

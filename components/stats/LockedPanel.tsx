@@ -18,7 +18,7 @@ const PROMPTS = {
     title: 'See the whole month',
     message: 'Every day at a glance, coloured by subject',
     buttonLabel: 'Unlock Month',
-    height: 272,
+    height: 360,
   },
   subjects: {
     title: 'See where your time goes',
@@ -53,7 +53,7 @@ export function LockedPanel({ chart }: Props): ReactNode {
         <BlurView
           blurTarget={blurTargetRef}
           blurMethod="dimezisBlurViewSdk31Plus"
-          intensity={30}
+          intensity={36}
           tint={scheme}
           style={StyleSheet.absoluteFill}
         />

@@ -22,13 +22,14 @@ type Props = {
 };
 
 const HEADER_HEIGHT = 20;
-const MARKER_SIZE = 36;
+const MAX_MARKER_SIZE = 36;
 
 /** The month's bars as a calendar, whose days are large enough to tap. */
 export function MonthGrid({ chart, labels, selectedIndex, onDayPress }: Props): ReactNode {
   const { bars, range, today, firstWeekday } = chart;
   const width = useChartWidth();
   const columnWidth = width / DAYS_PER_WEEK;
+  const markerSize = Math.min(columnWidth - 4, MAX_MARKER_SIZE);
   const leadingDayCount = getWeekdayIndex(range.startDate, firstWeekday);
   const elapsedDayCount = countElapsedDays(range, today);
   const rowCount = Math.ceil((leadingDayCount + bars.length) / DAYS_PER_WEEK);
@@ -42,11 +43,11 @@ export function MonthGrid({ chart, labels, selectedIndex, onDayPress }: Props): 
       <HeatCells
         isBackdrop
         cells={days.map(({ bar, left, top }) => ({
-          x: left + (columnWidth - MARKER_SIZE) / 2,
-          y: top + (MIN_TOUCH_SIZE - MARKER_SIZE) / 2,
+          x: left + (columnWidth - markerSize) / 2,
+          y: top + (MIN_TOUCH_SIZE - markerSize) / 2,
           value: bar.minutes,
         }))}
-        cellSize={MARKER_SIZE}
+        cellSize={markerSize}
         width={width}
         height={HEADER_HEIGHT + rowCount * MIN_TOUCH_SIZE}
       />

@@ -73,8 +73,9 @@ export function PeriodSection({ stats, streaks, firstActivityDate, navigation }:
         <ListRow
           leading={<IconTile icon={Layers} />}
           title={formatCount(reviewCount, 'review')}
-          subtitle={periodLabel}
-          value={reviewCount > 0 ? `${rememberedPercent}% remembered` : undefined}
+          subtitle={
+            reviewCount > 0 ? `${periodLabel} · ${rememberedPercent}% remembered` : periodLabel
+          }
         />
       </RowGroup>
     </>

@@ -29,6 +29,7 @@ type Props = {
 const MONTH_COLUMN_COUNT = 4;
 const MONTH_ROW_COUNT = 3;
 const MONTH_GAP = 12;
+const ROW_GAP = 6;
 const MONTH_LABEL_HEIGHT = 18;
 const MAX_WEEK_COUNT = 6;
 const CELL_GAP = 2;
@@ -44,7 +45,7 @@ export function YearPanel({ calendar, firstActivityDate, onOffsetChange }: Props
   const width = useChartWidth();
   const monthPitch = (width + MONTH_GAP + CELL_GAP) / MONTH_COLUMN_COUNT;
   const cellPitch = (monthPitch - MONTH_GAP) / DAYS_PER_WEEK;
-  const monthHeight = MONTH_LABEL_HEIGHT + MAX_WEEK_COUNT * cellPitch + 2;
+  const monthHeight = MONTH_LABEL_HEIGHT + MAX_WEEK_COUNT * cellPitch + ROW_GAP;
   const year = getYearRange(today, offset);
 
   const months = listYearMonths(today, offset).map(({ startDate, endDate }, index) => ({
@@ -87,7 +88,7 @@ export function YearPanel({ calendar, firstActivityDate, onOffsetChange }: Props
           cells={cells}
           cellSize={cellPitch - CELL_GAP}
           width={width}
-          height={MONTH_ROW_COUNT * monthHeight}
+          height={MONTH_ROW_COUNT * monthHeight - ROW_GAP}
         />
         {months.map(({ startDate, left, top }, index) => (
           <ChartLabel

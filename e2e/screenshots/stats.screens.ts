@@ -16,6 +16,7 @@ async function exportTemplates(page: Page, name: string) {
 }
 
 async function scrollToEnd(page: Page) {
+  await page.setViewportSize({ width: 320, height: 568 });
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, 3000);
 }
@@ -30,7 +31,7 @@ test('Premium stats', async ({ page }) => {
 
   await pressControl(page, 'Month', 'radio');
   await pressControl(page, 'Previous month');
-  await pressControl(page, /^Wednesday 30 December/, 'radio');
+  await pressControl(page, /^Wed 30 December/, 'radio');
   await captureScreen(page, 'stats-premium-month');
 
   await scrollToEnd(page);

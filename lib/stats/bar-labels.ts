@@ -12,7 +12,7 @@ export type BarLabel = {
   isToday: boolean;
 };
 
-const HOUR_LABEL_INTERVAL = 6;
+const HOUR_LABEL_INTERVAL = 4;
 const MONTH_LABEL_INTERVAL = 7;
 
 export function createHourLabels(uses24HourClock: boolean): BarLabel[] {
@@ -20,7 +20,8 @@ export function createHourLabels(uses24HourClock: boolean): BarLabel[] {
     const start = formatHour(hour, uses24HourClock);
     return {
       title: `${start} – ${formatHour(hour + 1, uses24HourClock)}`,
-      axisLabel: hour % HOUR_LABEL_INTERVAL === 0 ? start : null,
+      // A label under the first bar would overhang the chart.
+      axisLabel: hour > 0 && hour % HOUR_LABEL_INTERVAL === 0 ? start : null,
       isToday: false,
     };
   });

@@ -18,10 +18,11 @@ const COMPARISON_LABELS = {
   month: ['this time last month', 'the month before'],
 } as const;
 
-/** "Today", "Yesterday" or "Friday 8 January". */
+/** "Today", "Yesterday", "Friday 8 January" or, in another year, "Thu 31 December 2026". */
 export function formatDayLabel(date: LocalDate, today: LocalDate): string {
   const relativeLabel = ['Today', 'Yesterday'][countDaysBetween(date, today)];
-  return relativeLabel ?? formatNearbyDate(date, today, 'EEEE d MMMM');
+  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  return relativeLabel ?? formatLocalDate(date, isCurrentYear ? 'EEEE d MMMM' : 'EEE d MMMM yyyy');
 }
 
 /** "Today", "4 – 10 January", "28 Dec – 3 Jan" or "January 2027". */
