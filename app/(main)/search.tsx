@@ -42,7 +42,7 @@ export default function SearchRoute(): ReactNode {
             message={
               query === ''
                 ? 'Add cards to a deck, then find them here.'
-                : 'Try fewer words. Capitals and accents don’t matter.'
+                : 'Check the spelling, or try fewer words.'
             }
           >
             {isSingleDeck && (

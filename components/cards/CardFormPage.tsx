@@ -24,6 +24,9 @@ import { DeckTile } from './DeckTile';
 
 type Props = { card: EditableCard };
 
+// Captures the first 80 code points of a text that has more.
+const LONG_TEXT_PATTERN = /^([^]{80})[^]+/u;
+
 export function CardFormPage({ card }: Props): ReactNode {
   const { fields, errors, duplicate, hasChanges, updateFields, submitForm } = useCardForm(card);
   const releaseGuard = useDiscardGuard(hasChanges);
@@ -77,7 +80,7 @@ export function CardFormPage({ card }: Props): ReactNode {
         <Notice
           icon={Copy}
           title="This deck already has that front"
-          message={`Its back is: ${duplicate.back}`}
+          message={`Its back is: ${duplicate.back.replace(LONG_TEXT_PATTERN, '$1…')}`}
         />
       )}
       <TextField

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -10,6 +11,7 @@ import { goBack } from '@/components/ui/navigation';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
+import { useExportDeck } from '@/hooks/import/use-export-deck';
 import { useDataMutation } from '@/hooks/use-data-mutation';
 import { formatCount } from '@/lib/text/format-count';
 import type { DeckSummary } from '@/services/storage/queries/decks';
@@ -19,9 +21,13 @@ import { openDeckRoute } from './navigation';
 
 type Props = { deck: DeckSummary; isOpen: boolean; onClose: () => void };
 
+// A larger deck with years of reviews stays in the list for a moment while it is deleted.
+const MAX_INSTANT_DELETION_COUNT = 1000;
+
 export function DeckActionsSheet({ deck, isOpen, onClose }: Props): ReactNode {
   const { id, name, cardCount } = deck;
   const requestConfirmation = useConfirmation();
+  const exportMutation = useExportDeck();
   const deleteMutation = useDataMutation(deleteDeck, {
     failureMessage: 'Couldn’t delete the deck.',
     onSuccess: () => showToast({ message: 'Deck deleted' }),
@@ -37,6 +43,11 @@ export function DeckActionsSheet({ deck, isOpen, onClose }: Props): ReactNode {
     openDeckRoute('/import', id);
   }
 
+  function handleExport(): void {
+    onClose();
+    exportMutation.mutate({ id, name });
+  }
+
   async function confirmDeletion(): Promise<void> {
     onClose();
     const isConfirmed = await requestConfirmation({
@@ -49,6 +60,7 @@ export function DeckActionsSheet({ deck, isOpen, onClose }: Props): ReactNode {
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    if (cardCount > MAX_INSTANT_DELETION_COUNT) showToast({ message: 'Deleting the deck…' });
     deleteMutation.mutate(id);
     goBack();
   }
@@ -58,6 +70,7 @@ export function DeckActionsSheet({ deck, isOpen, onClose }: Props): ReactNode {
       <RowGroup>
         <ListRow icon={Pencil} title="Edit name or subject" onPress={handleEdit} />
         <ListRow icon={FileDown} title="Import cards" onPress={handleImport} />
+        {cardCount > 0 && <ListRow icon={FileUp} title="Export deck" onPress={handleExport} />}
         <ListRow icon={Trash} title="Delete deck" isDestructive onPress={confirmDeletion} />
       </RowGroup>
     </Sheet>

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Panel } from '@/components/ui/Panel';
 import { RADIUS } from '@/constants/layout';
+import { NO_SUBJECT_LABEL } from '@/constants/subjects';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { CARD_STAGES } from '@/lib/cards/card';
 import { formatDueDay } from '@/lib/cards/format-due';
@@ -24,16 +25,16 @@ export function DeckPanel({ deck, today }: Props): ReactNode {
   const { id, name, subject, cardCount, dueCount, nextDueAt } = deck;
   const dueLabel = `${formatNumber(dueCount)} due`;
   const isCaughtUp = dueCount === 0 && nextDueAt !== null;
+  const countLabel = formatCount(cardCount, 'card');
   const details = [
-    formatCount(cardCount, 'card'),
-    subject?.name,
+    subject?.name ?? NO_SUBJECT_LABEL,
     isCaughtUp && `next ${formatDueDay(nextDueAt, today)}`,
   ].filter(Boolean);
   const stageLabels = CARD_STAGES.map((stage) => formatStageCount(deck, stage));
 
   return (
     <Panel
-      label={[name, dueLabel, ...details, ...stageLabels].join(', ')}
+      label={[name, dueLabel, ...details, countLabel, ...stageLabels].join(', ')}
       onPress={() => router.navigate({ pathname: '/decks/[id]', params: { id } })}
       style={styles.panel}
     >
@@ -56,16 +57,24 @@ export function DeckPanel({ deck, today }: Props): ReactNode {
         )}
         {isCaughtUp && <Icon icon={Check} color="success" />}
       </View>
-      {cardCount > 0 && <StageBar deck={deck} />}
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <StageBar deck={deck} />
+        </View>
+        <AppText variant="footnote" color="textSecondary" style={styles.count}>
+          {countLabel}
+        </AppText>
+      </View>
     </Panel>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  panel: { gap: 14, marginBottom: 10 },
+  panel: { gap: 10, paddingBottom: 12, marginBottom: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1 },
   line: { textAlign: 'left' },
+  count: { minWidth: 52, textAlign: 'right' },
   pill: {
     paddingHorizontal: 12,
     paddingVertical: 5,

@@ -25,15 +25,19 @@ export function StageBar({ deck, hasLegend }: Props): ReactNode {
     learning: applyOpacity(tint, LEARNING_OPACITY),
     new: colors.border,
   };
+  // An empty deck shows the track alone, in the colour of new cards.
+  const stages = CARD_STAGES.filter((stage) =>
+    deck.cardCount === 0 ? stage === 'new' : deck.stageCounts[stage] > 0,
+  );
   return (
     <View style={styles.container}>
       <View aria-hidden style={styles.bar}>
-        {CARD_STAGES.filter((stage) => deck.stageCounts[stage] > 0).map((stage) => (
+        {stages.map((stage) => (
           <View
             key={stage}
             style={[
               styles.segment,
-              { flex: deck.stageCounts[stage], backgroundColor: stageColors[stage] },
+              { flex: deck.stageCounts[stage] || 1, backgroundColor: stageColors[stage] },
             ]}
           />
         ))}

@@ -5,18 +5,19 @@ import {
   type LayoutChangeEvent,
   Pressable,
   ScrollView,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import Animated, {
+  Easing,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
-  Easing,
 } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { RADIUS } from '@/constants/layout';
+import { NARROW_WINDOW_WIDTH, RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { CardSides } from '@/lib/cards/card';
 
@@ -37,12 +38,11 @@ const QUESTION_OVERLAP = 120;
 
 function CardSide({ text, isQuestion }: { text: string; isQuestion?: boolean }): ReactNode {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const isLarge = width >= NARROW_WINDOW_WIDTH && text.length <= MAX_LARGE_TEXT_LENGTH;
   return (
     <View style={styles.side}>
-      <AppText
-        weight={isQuestion ? 'semibold' : 'regular'}
-        style={text.length <= MAX_LARGE_TEXT_LENGTH && styles.largeText}
-      >
+      <AppText weight={isQuestion ? 'semibold' : 'regular'} style={isLarge && styles.largeText}>
         {text}
       </AppText>
     </View>
@@ -77,13 +77,24 @@ export function ReviewCard({
   }, [isRevealed, flipProgress, card.back]);
 
   function handleAnswerLayout({ nativeEvent }: LayoutChangeEvent): void {
-    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y - QUESTION_OVERLAP, animated: false });
+    scrollRef.current?.scrollTo({
+      y: Math.max(nativeEvent.layout.y - QUESTION_OVERLAP, 0),
+      animated: false,
+    });
   }
 
   return (
     <View style={styles.stack}>
       {hasNextCard && <View style={[styles.surface, styles.nextCard]} />}
       <Animated.View style={[styles.surface, styles.card, flipStyle]}>
+        <View style={styles.header}>
+          <AppText variant="overline" color="textSecondary" numberOfLines={1} style={styles.label}>
+            {caption === undefined ? 'Question' : `Question · ${caption}`}
+          </AppText>
+          {onEdit && (
+            <IconButton icon={Pencil} label="Edit card" variant="plain" onPress={onEdit} />
+          )}
+        </View>
         <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={styles.fill}>
           {/* Screen readers read the text, and reveal with the "Show answer" button. */}
           <Pressable
@@ -92,19 +103,6 @@ export function ReviewCard({
             onPress={isRevealed ? undefined : onReveal}
             style={styles.content}
           >
-            <View style={styles.header}>
-              <AppText
-                variant="overline"
-                color="textSecondary"
-                numberOfLines={1}
-                style={styles.label}
-              >
-                {caption === undefined ? 'Question' : `Question · ${caption}`}
-              </AppText>
-              {onEdit && (
-                <IconButton icon={Pencil} label="Edit card" variant="plain" onPress={onEdit} />
-              )}
-            </View>
             <CardSide text={card.front} isQuestion />
             {isRevealed && (
               <View onLayout={handleAnswerLayout} style={styles.answer}>
@@ -127,8 +125,15 @@ const useStyles = createThemedStyles((colors) => ({
   nextCard: { position: 'absolute', left: 16, right: 16, bottom: 0, height: 80 },
   card: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
   fill: { flexGrow: 1 },
-  content: { flexGrow: 1, paddingHorizontal: 28, paddingTop: 14, paddingBottom: 20 },
-  header: { minHeight: 44, marginRight: -14, flexDirection: 'row', alignItems: 'center' },
+  content: { flexGrow: 1, paddingHorizontal: 28, paddingBottom: 12 },
+  header: {
+    minHeight: 58,
+    paddingTop: 14,
+    paddingLeft: 28,
+    paddingRight: 14,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   label: { flex: 1 },
   side: { flexGrow: 1, justifyContent: 'center', paddingTop: 8, paddingBottom: 20 },
   largeText: { fontSize: 22, lineHeight: 30, letterSpacing: -0.3 },

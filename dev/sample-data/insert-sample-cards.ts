@@ -8,7 +8,7 @@ import { createRandom } from '@/dev/create-random';
 
 import { SAMPLE_DECKS } from './sample-content';
 
-const INTERVAL_STEPS = [1, 3, 8, 20, 50];
+const INTERVAL_STEPS = [1, 3, 8, 21, 50];
 
 /** Decks with new, learning and learned cards. The last deck has nothing due. */
 export async function insertSampleCards(connection: Connection, now: number): Promise<void> {

@@ -1,11 +1,18 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { showToast } from '@/components/ui/toast';
 import { useDataMutation } from '@/hooks/use-data-mutation';
 import { deleteCard, restoreCard } from '@/services/use-cases/cards';
 
+import { REVIEW_QUERY_PREFIX } from './use-review-session';
+
 /** Returns a function that deletes a card and offers Undo. */
 export function useDeleteCard(onDeleted: () => void): (cardId: string) => void {
+  const queryClient = useQueryClient();
   const restoreMutation = useDataMutation(restoreCard, {
     failureMessage: 'Couldn’t bring the card back.',
+    // The toast can be showing over a review, which does not follow the data queries.
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: [REVIEW_QUERY_PREFIX] }),
   });
   return useDataMutation(deleteCard, {
     failureMessage: 'Couldn’t delete the card.',

@@ -18,6 +18,8 @@ import {
   undoGrade,
 } from '@/services/use-cases/review';
 
+export const REVIEW_QUERY_PREFIX = 'review';
+
 type SessionCommand = (services: Services, session: ReviewSession) => Promise<ReviewSession>;
 
 export type ReviewControls = {
@@ -34,7 +36,7 @@ export function useReviewSession(scope: CardScope): ReviewControls {
   const isFocused = useIsFocused();
   const today = useToday();
   // Not a data query: each command returns the next session, so a grade causes no recount.
-  const queryKey = ['review', useId(), scope];
+  const queryKey = [REVIEW_QUERY_PREFIX, useId(), scope];
 
   function getSession(): ReviewSession | undefined {
     return queryClient.getQueryData(queryKey);

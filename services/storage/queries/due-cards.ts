@@ -84,7 +84,14 @@ async function findFirstCard(
   const { id, front, back, ease, intervalDays, reps, lapses, dueAt } = cards;
   const [card] = await connection
     .select({
-      ...{ id, front, back, ease, intervalDays, reps, lapses, dueAt },
+      id,
+      front,
+      back,
+      ease,
+      intervalDays,
+      reps,
+      lapses,
+      dueAt,
       deckName: decks.name,
       subjectColor: subjects.color,
     })
