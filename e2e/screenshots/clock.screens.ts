@@ -1,0 +1,61 @@
+import type { Page } from '@playwright/test';
+
+import { CLOCK_THEMES } from '@/constants/clock-themes';
+import { captureScreen } from '@/e2e/support/capture-screen';
+import { openApp, openEmptyApp, pressControl, START_TIME, test } from '@/e2e/support/test';
+import { pickWallpaper, tapClock } from '@/e2e/support/wallpapers';
+import { MINUTE_MS } from '@/lib/time/units';
+
+const PORTRAIT = { width: 390, height: 844 };
+const LANDSCAPE = { width: 844, height: 390 };
+const VIEWPORTS = [{ width: 320, height: 568 }, { width: 568, height: 320 }, LANDSCAPE, PORTRAIT];
+
+async function openClockWithTimer(page: Page) {
+  await openApp(page, '/?data=sample&premium=1');
+  await pressControl(page, 'Start');
+  await openApp(page, '/clock');
+}
+
+test('every clock theme', async ({ page }) => {
+  await openEmptyApp(page, '/clock?premium=1');
+  for (const [themeId, { name }] of Object.entries(CLOCK_THEMES)) {
+    await tapClock(page);
+    await pressControl(page, name, 'radio');
+    await tapClock(page);
+    await captureScreen(page, `clock-theme-${themeId}`, [LANDSCAPE, PORTRAIT]);
+  }
+});
+
+test('clock options, a wallpaper and dimming', async ({ page }) => {
+  await openEmptyApp(page, '/clock');
+  await tapClock(page);
+  await captureScreen(page, 'clock-options', VIEWPORTS);
+
+  await pickWallpaper(page, 'assets/images/icon.png');
+  await pressControl(page, '24-hour time', 'switch');
+  await pressControl(page, 'Paper', 'radio');
+  await captureScreen(page, 'clock-wallpaper', VIEWPORTS);
+
+  await pressControl(page, 'Dim the clock', 'switch');
+  await tapClock(page);
+  await captureScreen(page, 'clock-dimmed', [PORTRAIT]);
+});
+
+test('the timer on the clock', async ({ page }) => {
+  await openClockWithTimer(page);
+  await captureScreen(page, 'clock-timer', VIEWPORTS);
+
+  await page.clock.fastForward(25 * MINUTE_MS);
+  await captureScreen(page, 'clock-phase-end', VIEWPORTS);
+});
+
+test('frames of a flip', async ({ page }) => {
+  await page.setViewportSize(LANDSCAPE);
+  await openEmptyApp(page, '/clock');
+  await page.clock.pauseAt(START_TIME.getTime() + 19 * MINUTE_MS - 50);
+  await page.clock.runFor(250);
+  for (let frameIndex = 0; frameIndex < 8; frameIndex += 1) {
+    await page.clock.runFor(64);
+    await page.screenshot({ path: `screenshots/844x390/clock-flip-${frameIndex}.png` });
+  }
+});
