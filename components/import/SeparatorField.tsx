@@ -57,6 +57,8 @@ export function SeparatorField({ title, choices, value, onChange }: Props): Reac
           autoFocus={value === ''}
           autoCapitalize="none"
           autoCorrect={false}
+          // The default iOS keyboard turns `--` into a dash.
+          keyboardType="ascii-capable"
           returnKeyType="done"
           onChangeText={handleText}
         />

@@ -2,7 +2,7 @@ import type { Dialect, Row, RowBatch } from './types';
 
 const SAMPLE_LENGTH = 8192;
 const LIST_MARKER_PATTERN = /^[ \t]*(?:[-*•◦▪●]|\d+[.)])[ \t]+/gm;
-const LIST_ITEM_PATTERN = /^\s*(?:[-*•◦▪●]|\d+[.)])\s+([^\t]+?)(?:\s[-–—=]\s|:\**\s)[^\t]+$/;
+const LIST_ITEM_PATTERN = /^\s*(?:[-*•◦▪●]|\d+[.)])\s+(\S[^\t]*?)(?:\s[-–—=]\s|:\**\s)[^\t]+$/;
 const TABLE_ROW_PATTERN = /\t|(?:^|[,;|])"/;
 const SEPARATOR_PATTERN = /[,;|:=]|\s[-–—]\s/;
 const BOLD_TERM_PATTERN = /^\*\*([^*\n]+)\*\*/gm;
