@@ -91,7 +91,7 @@ export async function streamEntryJsonLines(
     const values = decodeEntry(entry.name, () =>
       decodeText(bytes)
         .split('\n')
-        .filter((line) => line !== '')
+        .filter((line) => line.trim() !== '')
         .map((line): unknown => JSON.parse(line)),
     );
     if (values.length > 0) await onValues(values);
