@@ -15,7 +15,8 @@ test('an export brings everything back after Delete all data', async ({ page }) 
 
   await expect(page.getByRole('heading', { name: 'Focus' })).toBeVisible();
   await pressControl(page, 'More', 'tab');
-  await expect(page.getByRole('button', { name: 'Subjects, 4' })).toBeVisible();
+  await pressControl(page, /^Subjects/);
+  await expect(page.getByRole('button', { name: /^Biology, \d+ sessions/ })).toBeVisible();
 });
 
 test('a restore from More lands on Focus and survives a relaunch', async ({ page }) => {

@@ -50,7 +50,7 @@ export default function DeleteDataRoute(): ReactNode {
         icon={Trash}
         tint={colors.danger}
         title="This can’t be undone"
-        subtitle="All of this goes, with your settings and drafts"
+        subtitle="Settings and drafts go too"
         rowCounts={useRowCounts().data}
       />
       <ExportOffer onExport={isBusy ? undefined : () => backupExport.start()} />

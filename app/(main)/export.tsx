@@ -37,8 +37,7 @@ export default function ExportRoute(): ReactNode {
       }
     >
       <AppText variant="paragraph" color="textSecondary">
-        Your data lives only on this phone. An export is one file with all of it and your settings,
-        ready to restore here or on a new phone.
+        Save everything as one file, to restore here or on a new phone.
       </AppText>
       <DataSummary
         icon={FileArchive}
@@ -48,8 +47,8 @@ export default function ExportRoute(): ReactNode {
       />
       <Notice
         icon={Lock}
-        title="The file holds sealed letters too"
-        message="Anyone who opens it can read them, so keep it somewhere private."
+        title="It holds sealed letters too"
+        message="Anyone who opens the file can read them, so keep it somewhere private."
       />
       <RowGroup title="For spreadsheets">
         <ListRow

@@ -13,7 +13,7 @@ type Props = {
 /** Offers a backup before an action that removes the data on this phone. */
 export function ExportOffer({ onExport }: Props): ReactNode {
   return (
-    <RowGroup footnote="The export holds everything on this phone, sealed letters too.">
+    <RowGroup footnote="The copy holds sealed letters too.">
       <ListRow
         icon={Upload}
         title="Export a copy first"

@@ -60,7 +60,7 @@ export function RestorePreview({ backup, flow }: Props): ReactNode {
       <DataSummary
         icon={FileArchive}
         title="In this export"
-        subtitle={`Made ${exportDate} at ${exportTime}`}
+        subtitle={`${exportDate}, ${exportTime}`}
         rowCounts={getBackupRowCounts(backup)}
       />
       {hasRows && (
@@ -68,7 +68,7 @@ export function RestorePreview({ backup, flow }: Props): ReactNode {
           <Notice
             icon={TriangleAlert}
             iconColor="danger"
-            title="Replaces everything on this phone"
+            title="Replaces what’s on this phone"
             message="Anything that isn’t in this export will be lost, and the timer stops. Premium isn’t affected."
           />
           <ExportOffer onExport={isBusy ? undefined : () => backupExport.start()} />

@@ -22,12 +22,13 @@ import { BACKUP_TABLES } from '@/services/storage/backup-tables';
 import {
   countBackupRows,
   countSessionRows,
-  listWallpaperRows,
   streamBackupRows,
   streamCsvSessions,
 } from '@/services/storage/queries/backup';
 import { readTimer } from '@/services/storage/queries/timer';
 import type { Services } from '@/services/types';
+
+import { listWallpapers } from './wallpapers';
 
 export type ExportedFile = { uri: string; exportedAt: number };
 
@@ -79,10 +80,7 @@ async function writeBackupEntries(
   onProgress?: ProgressListener,
 ): Promise<void> {
   const rowCounts = await countBackupRows(connection);
-  const fileNames = await wallpaperFiles.listFileNames();
-  const wallpapers = (await listWallpaperRows(connection)).filter(({ fileName }) =>
-    fileNames.includes(fileName),
-  );
+  const wallpapers = await listWallpapers(connection, wallpaperFiles);
   const advanceProgress = createProgressTracker(
     BACKUP_TABLES.reduce((total, { name }) => total + (rowCounts[name] ?? 0), 0) +
       wallpapers.length * WALLPAPER_PROGRESS_UNITS,

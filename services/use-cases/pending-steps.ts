@@ -1,14 +1,11 @@
 import type { PreferenceKey, Preferences } from '@/lib/preferences/preference-schemas';
-import {
-  compactDatabase,
-  deleteAllRows,
-  listWallpaperRows,
-} from '@/services/storage/queries/backup';
+import { compactDatabase, deleteAllRows } from '@/services/storage/queries/backup';
 import {
   deletePendingSteps,
   listPendingSteps,
   type PendingStep,
 } from '@/services/storage/queries/pending-steps';
+import { listWallpaperRows } from '@/services/storage/queries/wallpapers';
 import type { PendingStepName } from '@/services/storage/schema/pending-steps';
 import type { Services } from '@/services/types';
 

@@ -10,11 +10,11 @@ import type { Connection } from '@/services/interfaces/database';
 import {
   deleteStudyRows,
   insertBackupRows,
-  insertWallpaperRow,
   isConstraintError,
 } from '@/services/storage/queries/backup';
 import { deletePendingSteps, insertPendingSteps } from '@/services/storage/queries/pending-steps';
 import { writeTimer } from '@/services/storage/queries/timer';
+import { insertWallpaperRow } from '@/services/storage/queries/wallpapers';
 import type { Services } from '@/services/types';
 
 import type { Backup } from './open-backup';

@@ -144,7 +144,7 @@ test('a chosen export shows what it holds', async () => {
 
   await chooseFile(services, backupBytes);
 
-  expect(screen.getByText('Made 1 February 2027 at 10:00')).toBeOnTheScreen();
+  expect(screen.getByText('1 February 2027, 10:00')).toBeOnTheScreen();
   expect(screen.getByLabelText('1 letter')).toBeOnTheScreen();
 });
 

@@ -12,8 +12,6 @@ import { wallpapers } from '@/services/storage/schema/wallpapers';
 
 const PAGE_SIZE = 500;
 
-export type WallpaperRow = typeof wallpapers.$inferSelect;
-
 export async function countBackupRows(connection: Connection): Promise<RowCounts> {
   const rowCounts: RowCounts = { wallpapers: await connection.$count(wallpapers) };
   for (const { name } of BACKUP_TABLES) {
@@ -57,17 +55,6 @@ export async function insertBackupRows(
 export function isConstraintError(error: unknown): boolean {
   // Drizzle wraps the driver's error in one whose message includes the parameters.
   return error instanceof Error && /constraint failed/.test(String(error.cause));
-}
-
-export function listWallpaperRows(connection: Connection): Promise<WallpaperRow[]> {
-  return connection
-    .select()
-    .from(wallpapers)
-    .orderBy(sql`rowid`);
-}
-
-export async function insertWallpaperRow(connection: Connection, row: WallpaperRow): Promise<void> {
-  await connection.insert(wallpapers).values(row);
 }
 
 /** Empties every table that a restore replaces. */
