@@ -7,13 +7,13 @@ export type CardProgress = { ease: number; intervalDays: number; reps: number; l
 export type CardSchedule = CardProgress & { dueAt: number };
 
 const AGAIN_DELAY_MS = 10 * MINUTE_MS;
-const MIN_EASE = 1.3;
+export const MIN_EASE = 1.3;
 const EASE_STEP = 0.15;
 const HARD_FACTOR = 1.2;
 const EASY_BONUS = 1.3;
 const FIRST_INTERVAL_DAYS = 1;
 const SECOND_INTERVAL_DAYS = 3;
-const MAX_INTERVAL_DAYS = 36_500;
+export const MAX_INTERVAL_DAYS = 36_500;
 
 // Binary floating point stores some exact halves, such as 25 × 2.3, just below the half.
 const ROUNDING_TOLERANCE = 1e-7;

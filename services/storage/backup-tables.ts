@@ -14,6 +14,7 @@ import {
   TIMESTAMP_SCHEMA,
 } from '@/lib/backup/value-schemas';
 import { MAX_CARD_SIDE_LENGTH } from '@/lib/cards/card';
+import { MAX_INTERVAL_DAYS, MIN_EASE } from '@/lib/cards/schedule-card';
 import { createCardSearchText } from '@/lib/cards/search-text';
 import { MAX_BODY_LENGTH } from '@/lib/letters/validate-letter';
 import { createSubjectNameKey, MAX_SUBJECT_NAME_LENGTH } from '@/lib/subjects/subject';
@@ -65,7 +66,7 @@ const OPTIONAL_ID_SCHEMA = v.nullable(ID_SCHEMA);
 const TITLE_SCHEMA = createTextSchema(MAX_TITLE_LENGTH);
 const SIDE_SCHEMA = createTextSchema(MAX_CARD_SIDE_LENGTH);
 const WORK_MINUTES_SCHEMA = createRangeSchema(1, MAX_PHASE_MIN);
-const INTERVAL_SCHEMA = createRangeSchema(0, 36_500);
+const INTERVAL_SCHEMA = createRangeSchema(0, MAX_INTERVAL_DAYS);
 
 /** A table follows those that it references. Changing a column changes the backup format. */
 export const BACKUP_TABLES: BackupTable[] = [
@@ -105,7 +106,7 @@ export const BACKUP_TABLES: BackupTable[] = [
       deck_id: ID_SCHEMA,
       front: SIDE_SCHEMA,
       back: SIDE_SCHEMA,
-      ease: v.pipe(v.number(), v.finite(), v.minValue(1.3)),
+      ease: v.pipe(v.number(), v.finite(), v.minValue(MIN_EASE)),
       interval_days: INTERVAL_SCHEMA,
       reps: COUNT_SCHEMA,
       lapses: COUNT_SCHEMA,
