@@ -11,26 +11,30 @@ import { useColors } from '@/context/ThemeContext';
 import type { PhaseEndAnnouncement } from '@/hooks/timer/use-phase-end-announcement';
 import type { Timer } from '@/hooks/timer/use-timer';
 
-type Props = PhaseEndAnnouncement & { timer: Timer; isOnFocus: boolean; onStart: () => void };
+type Props = PhaseEndAnnouncement & {
+  timer: Timer;
+  hasTimerControls: boolean;
+  onStart: () => void;
+};
 
 const DURATION_MS = 8000;
 
-/** Away from Focus, a stopped timer's banner stays and can start the next phase. */
+/** On a screen without timer controls, a stopped timer's banner stays and can start the next phase. */
 export function PhaseEndBanner({
   title,
   body,
   timer,
-  isOnFocus,
+  hasTimerControls,
   onStart,
   onDismiss,
 }: Props): ReactNode {
   const colors = useColors();
   const isWork = timer.phase === 'work';
-  const canStart = timer.status === 'stopped' && !isOnFocus;
+  const canStart = timer.status === 'stopped' && !hasTimerControls;
 
   function handlePress(): void {
     onDismiss();
-    if (!isOnFocus) openRoute('/');
+    if (!hasTimerControls) openRoute('/');
   }
 
   return (

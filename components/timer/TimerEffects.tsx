@@ -42,7 +42,7 @@ function LoadedTimerEffects({ timer }: Props): ReactNode {
               key={timer.completedPhaseCount}
               {...announcement}
               timer={timer}
-              isOnFocus={pathname === '/'}
+              hasTimerControls={pathname === '/' || pathname === '/clock'}
               onStart={startTimer}
             />
           )}
