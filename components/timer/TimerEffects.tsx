@@ -17,6 +17,8 @@ import { PhaseEndBanner } from './PhaseEndBanner';
 type Props = { timer: Timer };
 
 const MAX_BANNER_WIDTH = 420;
+/** The screens that show the timer with a Start button of their own. */
+const TIMER_PATHNAMES = ['/', '/clock'];
 
 function LoadedTimerEffects({ timer }: Props): ReactNode {
   const pathname = usePathname();

@@ -39,6 +39,7 @@ test('a phase that ends over the flip clock', async ({ page }) => {
   await startFirstSession(page);
   await pressControl(page, 'Flip clock');
   await page.clock.fastForward('25:00');
+  await page.getByText('Time for your 5-minute short break.').waitFor();
   await captureScreen(page, 'focus-complete-on-clock', [
     { width: 844, height: 390 },
     { width: 320, height: 568 },
