@@ -10,17 +10,14 @@ import { Page } from '@/components/ui/Page';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { useHistoryDays } from '@/hooks/stats/use-session-history';
 import { useSubjects } from '@/hooks/subjects/use-subjects';
+import { useNextPage } from '@/hooks/use-next-page';
 import type { Session } from '@/services/storage/schema/sessions';
 
 export default function HistoryRoute(): ReactNode {
   const subjects = useSubjects().data ?? [];
   const daysQuery = useHistoryDays();
+  const requestNextPage = useNextPage(daysQuery);
   const [sheet, setSheet] = useState<{ session: Session; isOpen: boolean } | null>(null);
-
-  function handleEndReached(): void {
-    // Cancelling a running refresh would leave a deleted or changed session on screen.
-    if (daysQuery.hasNextPage) void daysQuery.fetchNextPage({ cancelRefetch: false });
-  }
 
   return (
     <Page title="History" body="fixed">
@@ -39,7 +36,7 @@ export default function HistoryRoute(): ReactNode {
               days={days}
               subjects={subjects}
               onSessionPress={(session) => setSheet({ session, isOpen: true })}
-              onEndReached={handleEndReached}
+              onEndReached={requestNextPage}
             />
           )
         }

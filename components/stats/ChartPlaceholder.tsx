@@ -52,12 +52,10 @@ export function ChartPlaceholder({ chart, height }: Props): ReactNode {
     (_, index) => ({
       x: (index % columnCount) * cellPitch,
       y: Math.floor(index / columnCount) * cellPitch,
-      value: index % 5,
+      value: index === 0 ? 4 : index % 3,
     }),
   );
-  return (
-    <HeatCells isBackdrop cells={cells} cellSize={cellPitch - 4} width={width} height={height} />
-  );
+  return <HeatCells cells={cells} cellSize={cellPitch - 4} width={width} height={height} />;
 }
 
 const styles = StyleSheet.create({

@@ -68,22 +68,23 @@ export function summarizePeriod(
 ): PeriodSummary {
   const slices = subjects ? mergeSmallestSlices(rankSlices(totals, subjects)) : [];
   const sliceIds = slices.map(({ id }) => id);
+  const bars = Array.from({ length: barCount }, () => ({
+    sessionCount: 0,
+    minutes: 0,
+    sliceMinutes: slices.map(() => 0),
+  }));
 
-  function getSliceId({ subjectId }: BarSubjectTotal): string {
-    const id = subjectId ?? NO_SUBJECT_SLICE.id;
-    return sliceIds.includes(id) ? id : OTHER_SLICE.id;
+  for (const { barIndex, subjectId, sessionCount, minutes } of totals) {
+    const bar = bars[barIndex];
+    if (!bar) throw new RangeError(`barIndex must be below ${barCount}, received ${barIndex}`);
+    bar.sessionCount += sessionCount;
+    bar.minutes += minutes;
+    if (subjects === null) continue;
+
+    const ownIndex = sliceIds.indexOf(subjectId ?? NO_SUBJECT_SLICE.id);
+    const sliceIndex = ownIndex >= 0 ? ownIndex : sliceIds.indexOf(OTHER_SLICE.id);
+    bar.sliceMinutes[sliceIndex] = (bar.sliceMinutes[sliceIndex] ?? 0) + minutes;
   }
-
-  const bars = Array.from({ length: barCount }, (_, barIndex) => {
-    const barTotals = totals.filter((total) => total.barIndex === barIndex);
-    return {
-      sessionCount: sumValues(barTotals.map(({ sessionCount }) => sessionCount)),
-      minutes: sumValues(barTotals.map(({ minutes }) => minutes)),
-      sliceMinutes: sliceIds.map((id) =>
-        sumValues(barTotals.map((total) => (getSliceId(total) === id ? total.minutes : 0))),
-      ),
-    };
-  });
   return {
     totalMinutes: sumValues(bars.map(({ minutes }) => minutes)),
     sessionCount: sumValues(bars.map(({ sessionCount }) => sessionCount)),
