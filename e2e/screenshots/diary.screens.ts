@@ -32,6 +32,12 @@ test('no letters, then writing and sealing one', async ({ page }) => {
   await pressControl(page, 'Seal it');
   await page.waitForTimeout(2000);
   await captureScreen(page, 'diary-sealed');
+
+  await page.clock.setSystemTime(new Date('2027-02-10T09:00:00+01:00'));
+  await openApp(page, page.url());
+  await pressControl(page, 'Break the seal');
+  await page.getByText('Since you wrote this').waitFor();
+  await captureScreen(page, 'diary-letter-longest-title');
 });
 
 test('a draft with exam shortcuts', async ({ page }) => {
@@ -58,4 +64,13 @@ test('the daily reminder', async ({ page }) => {
 
   await pressControl(page, 'Turn on');
   await captureScreen(page, 'reminder-on');
+});
+
+test('a sealed letter and its deletion', async ({ page }) => {
+  await openApp(page, '/diary/graduation?data=sample');
+  await pressControl(page, 'Turn on');
+  await captureScreen(page, 'diary-sealed-link');
+
+  await pressControl(page, 'Delete letter');
+  await captureScreen(page, 'diary-delete');
 });
