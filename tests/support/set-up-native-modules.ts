@@ -25,6 +25,11 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
   return actualModule;
 });
 
+// Metro bundles this package's source. Worklets in its CommonJS build capture all of react-native.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+// The test renderer has no native view tags.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 // expo-router's testing library installs a partial Reanimated mock that breaks the bottom sheet.
 jest.dontMock('react-native-reanimated');
 jest.requireActual<{ setUpTests: () => void }>('react-native-reanimated').setUpTests();
