@@ -2,7 +2,6 @@ import fc from 'fast-check';
 
 import type { CardSides } from '@/lib/cards/card';
 
-
 import { formatCardRows, formatDeckHeader, getExportFileName } from './format-deck';
 import { parseCards } from './parse-cards';
 

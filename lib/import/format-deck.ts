@@ -2,7 +2,6 @@ import Papa from 'papaparse';
 
 import type { CardSides } from '@/lib/cards/card';
 
-
 /** Anki's note type for a plain front and back, in which cloze markers are ordinary text. */
 export const BASIC_NOTE_TYPE = 'Basic';
 

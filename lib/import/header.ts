@@ -25,7 +25,8 @@ function isHeaderRow(row: Row): boolean {
 
 /** In Google Translate's export, each row starts with the names of the two languages. */
 function repeatsInNextRow(rows: Row[], index: number): boolean {
-  return rows[index]?.cells.slice(0, 2).join() === rows[index + 1]?.cells.slice(0, 2).join();
+  const [cells = [], nextCells = []] = rows.slice(index, index + 2).map((row) => row.cells);
+  return cells.length > 2 && cells[0] === nextCells[0] && cells[1] === nextCells[1];
 }
 
 function isLoneCell(row: Row): boolean {

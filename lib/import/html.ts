@@ -2,7 +2,6 @@ import { Parser } from 'htmlparser2';
 
 import type { CardSides } from '@/lib/cards/card';
 
-
 import type { MediaCounts } from './types';
 
 export type SideContent = MediaCounts & { text: string };

@@ -83,7 +83,7 @@ function listSideColumns(rows: Row[], columns: ColumnPreview[], meanings: string
     (column) =>
       !['index', 'deck', 'extra'].includes(meanings[column - 1]?.join() ?? '') &&
       !(column === firstColumn && isNumbering(rows, column)) &&
-      !isConstantPrefix(rows, column),
+      (meanings[column - 1]?.includes('front') || !isConstantPrefix(rows, column)),
   );
   return [sideColumns, filledColumns].find(({ length }) => length >= 2) ?? [1, 2];
 }

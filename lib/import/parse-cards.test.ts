@@ -122,6 +122,12 @@ describe('headers and columns', () => {
     ).toEqual(['uno→one', 'dos→two', 'sol→sun']);
   });
 
+  it('keeps a named front column that repeats one value', () => {
+    expect(parsePairs('Front,Back,Source\nbanco,bank,a\nbanco,bench,b\nbanco,shoal,c')).toContain(
+      'banco→bank',
+    );
+  });
+
   it('obeys hasHeaderRow', () => {
     expect(parsePairs('front,back', { hasHeaderRow: false })).toEqual(['front→back']);
     expect(parsePairs('Bone,Site\nulna,arm', { hasHeaderRow: true })).toEqual(['ulna→arm']);
@@ -192,6 +198,12 @@ describe('unquoted text', () => {
       'a→b\nc\n\nd',
       'e→f\ng',
     ]);
+  });
+
+  it('asks for the separators of one long line that has a stray dash', () => {
+    expect(() => parseCardText(`${'aqua&water&'.repeat(200)}re- &again`)).toThrow(
+      'unknown_separator',
+    );
   });
 
   it('refuses a link to a set', () => {

@@ -1,3 +1,5 @@
+import { MAX_CARD_SIDE_LENGTH } from '@/lib/cards/card';
+
 import type { Directives } from './directives';
 import { ImportError } from './import-error';
 import { detectLabelledDialect, isPairOfLines } from './notes';
@@ -108,6 +110,12 @@ function detectRowSeparator(text: string, separator: string | undefined): string
   return cardCount >= 2 && cardCount > rows.length / 2 ? ';' : '\n';
 }
 
+/** A long line contains some dash or colon by chance. */
+function holdsManyCards(line: string, separator: string): boolean {
+  const isTooLong = !isTableSeparator(separator) && line.length > MAX_CARD_SIDE_LENGTH;
+  return isTooLong || line.split(separator).length > MAX_SINGLE_LINE_CELLS;
+}
+
 /** Detects typed notes in which one card takes several lines. */
 function detectMultilineDialect(text: string): Dialect | undefined {
   const blocks = sampleRows(text, '\n\n');
@@ -139,7 +147,7 @@ export function detectDialect(directives: Directives, options: ParseOptions): Di
   const separator = chosenSeparator ?? declaredSeparator ?? detectSeparator(rows);
   const isGuessed = !chosenSeparator && !declaredSeparator;
   const [firstRow = ''] = rows;
-  if (isGuessed && rows.length === 1 && firstRow.split(separator).length > MAX_SINGLE_LINE_CELLS) {
+  if (isGuessed && rows.length === 1 && holdsManyCards(firstRow, separator)) {
     throw new ImportError({ code: 'unknown_separator' });
   }
 
