@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -45,7 +45,9 @@ export function ImportResultPage({ result, onImportMore }: Props): ReactNode {
         title={title}
         message={`Added to “${deckName}”.`}
       >
-        <FigureStrip figures={figures} />
+        <View style={styles.figures}>
+          <FigureStrip figures={figures} />
+        </View>
         <ActionButton
           label="Review now"
           onPress={() => router.replace({ pathname: '/review', params: { deckId } })}
@@ -62,3 +64,5 @@ export function ImportResultPage({ result, onImportMore }: Props): ReactNode {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ figures: { marginBottom: 16 } });
