@@ -24,6 +24,7 @@ const MAX_PERCENT = 100;
 export function VolumeSlider({ label, volume, isDisabled, onChange, onCommit }: Props): ReactNode {
   const colors = useColors();
   const isDraggingRef = useRef(false);
+  const storedPercent = Math.round(volume * MAX_PERCENT);
 
   function handleValueChange(percent: number): void {
     onChange(percent / MAX_PERCENT);
@@ -49,7 +50,8 @@ export function VolumeSlider({ label, volume, isDisabled, onChange, onCommit }: 
         tapToSeek
         step={1}
         maximumValue={MAX_PERCENT}
-        value={Math.round(volume * MAX_PERCENT)}
+        value={storedPercent}
+        aria-valuenow={storedPercent}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.border}
         thumbTintColor={colors.primary}
