@@ -34,3 +34,15 @@ test('the last option and the exit are reachable on a small phone in landscape',
 
   await expect(page.getByRole('heading', { name: 'Focus' })).toBeVisible();
 });
+
+test('dragging the options down closes them', async ({ page }) => {
+  await openEmptyApp(page, '/clock');
+  await tapClock(page);
+
+  await page.getByRole('heading', { name: 'Theme' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 830, { steps: 15 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('radiogroup', { name: 'Theme' })).toBeHidden();
+});
