@@ -91,12 +91,13 @@ test('exam review', async ({ page }) => {
   await captureScreen(page, 'goals-review-answer');
 
   await pressControl(page, /^Missed/);
-  while (await page.getByRole('button', { name: 'Show answer' }).isVisible()) {
-    await pressControl(page, 'Show answer');
-    await pressControl(page, /^Got it/);
-  }
+  await expect(page.getByText('1 left')).toBeVisible();
+  await pressControl(page, 'Show answer');
+  await pressControl(page, /^Got it/);
+  await expect(page.getByText('Exam review done')).toBeVisible();
   await captureScreen(page, 'goals-review-summary');
 
-  await openApp(page, '/exams/calculus-midterm/review');
+  await openApp(page, '/exams/biology-paper/review');
+  await expect(page.getByText('Nothing to practise')).toBeVisible();
   await captureScreen(page, 'goals-review-empty');
 });
