@@ -29,6 +29,7 @@ test('decks, a deck and search', async ({ page }) => {
 test('a review from first card to summary', async ({ page }) => {
   await openApp(page, '/?data=sample');
   await pressControl(page, 'Start');
+  await pressControl(page, 'Not now');
   await pressControl(page, 'Cards', 'tab');
   await pressControl(page, /^Mechanisms/);
   await pressControl(page, /^Review \d+ due/);
@@ -38,7 +39,7 @@ test('a review from first card to summary', async ({ page }) => {
   await captureScreen(page, 'review-answer');
 
   await pressControl(page, /^Again/);
-  while (await page.getByRole('button', { name: 'Show answer' }).isVisible()) {
+  for (let remainingCount = 11; remainingCount > 0; remainingCount -= 1) {
     await pressControl(page, 'Show answer');
     await pressControl(page, /^Good/);
   }
@@ -59,7 +60,7 @@ test('no decks, then the longest text', async ({ page }) => {
   await pressControl(page, 'Add card');
   const front = 'ما هي عاصمة المغرب؟ '.repeat(50);
   await page.getByLabel('Front', { exact: true }).fill(front);
-  await page.getByLabel('Back', { exact: true }).fill('Rabat is its capital. '.repeat(45));
+  await page.getByRole('textbox', { name: 'Back' }).fill('Rabat is its capital. '.repeat(45));
   await pressControl(page, 'Save and add another');
   await page.clock.fastForward(5000);
   await captureScreen(page, 'cards-form-new');
