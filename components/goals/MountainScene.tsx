@@ -10,7 +10,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { createMarkerPath, createTrailPath, getTrailPosition, TRAIL_LENGTH } from '@/lib/goals/trail';
+import {
+  createMarkerPath,
+  createTrailPath,
+  getTrailPosition,
+  TRAIL_LENGTH,
+} from '@/lib/goals/trail';
 
 import {
   ARTWORK_LEFT,
