@@ -13,8 +13,9 @@ import {
   type ZipEntry,
 } from './zip-directory';
 
-const READ_CHUNK_BYTES = 16 * 1024;
-const OUTPUT_CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 64 * 1024;
+// Deflated data can expand a thousandfold, so it is read in smaller chunks.
+const DEFLATED_CHUNK_BYTES = 16 * 1024;
 const LINE_FEED = 0x0a;
 
 /** Passes the entry's unpacked bytes to `onChunk`, then verifies their size and checksum. */
@@ -25,23 +26,25 @@ async function streamEntry(
 ): Promise<void> {
   const dataOffset = await locateEntryData(source, entry);
   const { name, packedByteCount, unpackedByteCount } = entry;
+  const isDeflated = entry.method !== STORED_METHOD;
+  const readByteCount = isDeflated ? DEFLATED_CHUNK_BYTES : CHUNK_BYTES;
   const inflatedChunks: Uint8Array[] = [];
   const inflater = new Inflate((chunk) => inflatedChunks.push(chunk));
   // fflate exposes its CRC-32 only through the stream that writes an entry.
   const checksum = new ZipPassThrough(name);
   checksum.ondata = () => undefined;
 
-  for (let offset = 0; offset < packedByteCount; offset += READ_CHUNK_BYTES) {
-    const byteCount = Math.min(READ_CHUNK_BYTES, packedByteCount - offset);
+  for (let offset = 0; offset < packedByteCount; offset += readByteCount) {
+    const byteCount = Math.min(readByteCount, packedByteCount - offset);
     let bytes = await readRange(source, dataOffset + offset, byteCount);
-    if (entry.method !== STORED_METHOD) {
+    if (isDeflated) {
       decodeEntry(name, () => inflater.push(bytes, offset + byteCount === packedByteCount));
       bytes = concatBytes(inflatedChunks.splice(0));
     }
     assertIntact(checksum.size + bytes.length <= unpackedByteCount, `${name} exceeds its size`);
 
-    for (let start = 0; start < bytes.length; start += OUTPUT_CHUNK_BYTES) {
-      const chunk = bytes.subarray(start, start + OUTPUT_CHUNK_BYTES);
+    for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+      const chunk = bytes.subarray(start, start + CHUNK_BYTES);
       checksum.push(chunk);
       await onChunk(chunk);
     }

@@ -32,7 +32,9 @@ import { listWallpapers } from './wallpapers';
 
 export type ExportedFile = { uri: string; exportedAt: number };
 
-const CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 32 * 1024;
+/** A larger table is mostly random ids: deflating would only halve it, at thrice the time. */
+const MAX_DEFLATED_ROW_COUNT = 100_000;
 /** Progress counts rows; a wallpaper takes about as long as this many. */
 const WALLPAPER_PROGRESS_UNITS = 1000;
 
@@ -104,11 +106,15 @@ async function writeBackupEntries(
   await addJsonEntry(zip, PREFERENCES_ENTRY_NAME, portablePreferences);
 
   for (const table of BACKUP_TABLES) {
-    await zip.addEntry(getTableEntryName(table.name), 'deflated', (appendBytes) =>
-      streamBackupRows(connection, table, (rows) => {
-        const bytes = strToU8(rows.map((row) => `${JSON.stringify(row)}\n`).join(''));
-        return appendInChunks(appendBytes, bytes, rows.length, advanceProgress);
-      }),
+    const isLarge = (rowCounts[table.name] ?? 0) > MAX_DEFLATED_ROW_COUNT;
+    await zip.addEntry(
+      getTableEntryName(table.name),
+      isLarge ? 'stored' : 'deflated',
+      (appendBytes) =>
+        streamBackupRows(connection, table, (rows) => {
+          const bytes = strToU8(rows.map((row) => `${JSON.stringify(row)}\n`).join(''));
+          return appendInChunks(appendBytes, bytes, rows.length, advanceProgress);
+        }),
     );
   }
 

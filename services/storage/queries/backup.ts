@@ -11,6 +11,8 @@ import { timerState } from '@/services/storage/schema/timer';
 import { wallpapers } from '@/services/storage/schema/wallpapers';
 
 const PAGE_SIZE = 500;
+const DEFAULT_CACHE_KIB = 2000;
+const LARGE_CACHE_KIB = 64 * 1024;
 
 export async function countBackupRows(connection: Connection): Promise<RowCounts> {
   const rowCounts: RowCounts = { wallpapers: await connection.$count(wallpapers) };
@@ -50,6 +52,19 @@ export async function insertBackupRows(
     `insert into ${table.name} (${columnNames.join(', ')}) select ${values.join(', ')}`,
   );
   await connection.run(sql`${insertion} from json_each(${JSON.stringify(rows)})`);
+}
+
+/** Random ids touch index pages at random, which the default cache would write out repeatedly. */
+export async function runWithLargeCache(
+  connection: Connection,
+  task: () => Promise<void>,
+): Promise<void> {
+  await connection.run(sql.raw(`PRAGMA cache_size = -${LARGE_CACHE_KIB}`));
+  try {
+    await task();
+  } finally {
+    await connection.run(sql.raw(`PRAGMA cache_size = -${DEFAULT_CACHE_KIB}`));
+  }
 }
 
 export function isConstraintError(error: unknown): boolean {
