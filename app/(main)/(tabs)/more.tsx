@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 
+import { AchievementsRow } from '@/components/achievements/AchievementsRow';
 import { DataRowGroup } from '@/components/backup/DataRowGroup';
 import { DiaryRow } from '@/components/diary/DiaryRow';
 import { COLOR_SCHEME_CHOICES } from '@/components/more/color-scheme-choices';
@@ -34,6 +35,7 @@ export default function MoreRoute(): ReactNode {
           onPress={() => router.navigate('/subjects')}
         />
         <DiaryRow />
+        <AchievementsRow />
         <ReminderRow />
       </RowGroup>
       <SectionLabel title="Theme" />
