@@ -38,9 +38,9 @@ export function ClockTimer({ timer, theme }: Props): ReactNode {
   const { startTimer, pauseTimer } = useTimerCommands();
 
   const isRunning = timer.status === 'running';
+  const hasPhaseEnded = timer.status === 'stopped';
   const phase = PHASE_LABELS[timer.phase] + PHASE_SUFFIXES[timer.status];
-  const heading =
-    timer.status === 'stopped' ? describePhaseEnd(timer, settings).title : subject?.name;
+  const heading = hasPhaseEnded ? describePhaseEnd(timer, settings).title : subject?.name;
   const lines = heading === undefined ? [phase] : [heading, phase];
   const textStyle = { color: theme.digits };
 
@@ -52,7 +52,9 @@ export function ClockTimer({ timer, theme }: Props): ReactNode {
         aria-label={[...lines, formatSpokenCountdown(remainingSeconds)].join(', ')}
         style={styles.summary}
       >
-        {subject && <View style={[styles.dot, { backgroundColor: subject.color }]} />}
+        {subject && !hasPhaseEnded && (
+          <View style={[styles.dot, { backgroundColor: subject.color }]} />
+        )}
         <View style={styles.lines}>
           <AppText {...LINE_PROPS} variant="callout" style={textStyle}>
             {lines[0]}

@@ -91,8 +91,8 @@ const styles = StyleSheet.create({
   cards: { pointerEvents: 'none' },
   timerRow: {
     position: 'absolute',
-    left: 20,
-    right: 20,
+    left: 12,
+    right: 12,
     height: TIMER_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -13,7 +13,7 @@ const VIEWPORTS = [{ width: 320, height: 568 }, { width: 568, height: 320 }, LAN
 async function openClockWithTimer(page: Page) {
   await openApp(page, '/?data=sample&premium=1');
   await pressControl(page, 'Start');
-  await pressControl(page, 'Not now');
+  await pressControl(page, 'Turn on notifications');
   await pressControl(page, 'Flip clock');
   await page.getByRole('button', { name: 'Pause timer' }).waitFor();
 }
