@@ -35,13 +35,14 @@ export function matchDeckCards(
   return and(eq(cards.deckId, decks.id), inArray(cards.stage, stages), condition);
 }
 
-function countDeckCards(condition?: SQL, stages?: CardStage[]): SQL<number> {
+/** A subquery that counts the cards of `matchDeckCards`. */
+export function selectCardCount(condition?: SQL, stages?: CardStage[]): SQL<number> {
   return sql`(select count(*) from ${cards} where ${matchDeckCards(condition, stages)})`;
 }
 
-/** The earliest `dueAt` after `now` in the `decks` row of the enclosing query. */
-export function selectNextDueAt(now: number): SQL<number | null> {
-  return sql`(select min(${cards.dueAt}) from ${cards} where ${matchDeckCards(gt(cards.dueAt, now))})`;
+/** A subquery for the earliest `dueAt` among the cards of `matchDeckCards`. */
+export function selectFirstDueAt(condition?: SQL, stages?: CardStage[]): SQL<number | null> {
+  return sql`(select min(${cards.dueAt}) from ${cards} where ${matchDeckCards(condition, stages)})`;
 }
 
 /** All decks, oldest first. */
@@ -63,12 +64,12 @@ export async function listDeckSummaries(
     .select({
       ...DECK_COLUMNS,
       stageCounts: {
-        learned: countDeckCards(undefined, ['learned']),
-        learning: countDeckCards(undefined, ['learning']),
-        new: countDeckCards(undefined, ['new']),
+        learned: selectCardCount(undefined, ['learned']),
+        learning: selectCardCount(undefined, ['learning']),
+        new: selectCardCount(undefined, ['new']),
       },
-      dueCount: countDeckCards(lte(cards.dueAt, now)),
-      nextDueAt: selectNextDueAt(now),
+      dueCount: selectCardCount(lte(cards.dueAt, now)),
+      nextDueAt: selectFirstDueAt(gt(cards.dueAt, now)),
     })
     .from(decks)
     .leftJoin(subjects, eq(subjects.id, decks.subjectId))

@@ -1,4 +1,4 @@
-import { and, between, count, eq, lte, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, gt, inArray, lte, notInArray, or, type SQL, sql } from 'drizzle-orm';
 
 import type { CardScope, CardStage } from '@/lib/cards/card';
 import type { EarlyReview, QueuedCard } from '@/lib/cards/review-session';
@@ -7,9 +7,9 @@ import type { Connection } from '@/services/interfaces/database';
 import { cards, decks } from '@/services/storage/schema/cards';
 import { subjects } from '@/services/storage/schema/subjects';
 
-import { matchDeckCards, selectNextDueAt } from './decks';
+import { selectCardCount, selectFirstDueAt } from './decks';
 
-// Every query here starts from `decks` and seeks `cards_by_due`. A cross join fixes that order.
+// Every query here starts from `decks` and seeks `cards_by_due`.
 
 export type CardQueue = { scope: CardScope; earlyReview?: EarlyReview | null };
 export type ForecastDay = { date: LocalDate; cardCount: number };
@@ -32,35 +32,43 @@ function matchQueued({ earlyReview }: CardQueue, now: number): SQL | undefined {
   );
 }
 
+function matchDueBetween(startTime: number, endTime: number): SQL {
+  return between(cards.dueAt, startTime, endTime - 1);
+}
+
+/** Returns one count for each condition, from a single pass over the decks. */
 async function countCards(
   connection: Connection,
   scope: CardScope,
-  condition: SQL | undefined,
-): Promise<number> {
-  const [row] = await connection
-    .select({ cardCount: count() })
-    .from(decks)
-    .crossJoin(cards)
-    .where(and(matchScope(scope), matchDeckCards(condition)));
-  return row?.cardCount ?? 0;
+  conditions: (SQL | undefined)[],
+): Promise<number[]> {
+  const totals = conditions.map((condition) => sql`total(${selectCardCount(condition)})`);
+  const [counts = []] = await connection.values<number[]>(
+    sql`select ${sql.join(totals, sql`, `)} from ${decks} where ${matchScope(scope) ?? sql`true`}`,
+  );
+  return counts;
 }
 
-export function countQueuedCards(
+export async function countQueuedCards(
   connection: Connection,
   queue: CardQueue,
   now: number,
 ): Promise<number> {
-  return countCards(connection, queue.scope, matchQueued(queue, now));
+  const [cardCount = 0] = await countCards(connection, queue.scope, [matchQueued(queue, now)]);
+  return cardCount;
 }
 
 /** Counts the cards that fall due from `startTime` up to, but excluding, `endTime`. */
-export function countCardsDueBetween(
+export async function countCardsDueBetween(
   connection: Connection,
   scope: CardScope,
   startTime: number,
   endTime: number,
 ): Promise<number> {
-  return countCards(connection, scope, between(cards.dueAt, startTime, endTime - 1));
+  const [cardCount = 0] = await countCards(connection, scope, [
+    matchDueBetween(startTime, endTime),
+  ]);
+  return cardCount;
 }
 
 /** The earliest `dueAt` after `now`. */
@@ -70,15 +78,14 @@ export async function findNextDueAt(
   now: number,
 ): Promise<number | null> {
   const [row] = await connection
-    .select({ nextDueAt: sql<number | null>`min(${selectNextDueAt(now)})` })
+    .select({ nextDueAt: sql<number | null>`min(${selectFirstDueAt(gt(cards.dueAt, now))})` })
     .from(decks)
     .where(matchScope(scope));
   return row?.nextDueAt ?? null;
 }
 
-async function findFirstCard(
+async function findCardWithDeck(
   connection: Connection,
-  scope: CardScope,
   condition: SQL | undefined,
 ): Promise<QueuedCard | null> {
   const { id, front, back, ease, intervalDays, reps, lapses, dueAt } = cards;
@@ -95,12 +102,10 @@ async function findFirstCard(
       deckName: decks.name,
       subjectColor: subjects.color,
     })
-    .from(decks)
-    .crossJoin(cards)
+    .from(cards)
+    .innerJoin(decks, eq(decks.id, cards.deckId))
     .leftJoin(subjects, eq(subjects.id, decks.subjectId))
-    .where(and(matchScope(scope), condition))
-    .orderBy(cards.dueAt, cards.position)
-    .limit(1);
+    .where(condition);
   return card ?? null;
 }
 
@@ -111,8 +116,10 @@ export function findQueuedCard(
   now: number,
   cardId: string,
 ): Promise<QueuedCard | null> {
-  const condition = and(eq(cards.id, cardId), eq(cards.deckId, decks.id), matchQueued(queue, now));
-  return findFirstCard(connection, queue.scope, condition);
+  return findCardWithDeck(
+    connection,
+    and(eq(cards.id, cardId), matchScope(queue.scope), matchQueued(queue, now)),
+  );
 }
 
 /** The longest-due card, with cards seen before ahead of new ones. It compares one card a deck. */
@@ -121,14 +128,22 @@ export async function findNextCard(
   queue: CardQueue,
   now: number,
 ): Promise<QueuedCard | null> {
+  const isQueued = matchQueued(queue, now);
+
   function findFirstInStages(stages: CardStage[]): Promise<QueuedCard | null> {
-    const firstOfDeck = connection
+    const firstDeckId = connection
+      .select({ id: decks.id })
+      .from(decks)
+      .where(matchScope(queue.scope))
+      .orderBy(sql`${selectFirstDueAt(isQueued, stages)} nulls last`, decks.createdAt)
+      .limit(1);
+    const firstPosition = connection
       .select({ position: cards.position })
       .from(cards)
-      .where(matchDeckCards(matchQueued(queue, now), stages))
+      .where(and(eq(cards.deckId, firstDeckId), inArray(cards.stage, stages), isQueued))
       .orderBy(cards.dueAt, cards.position)
       .limit(1);
-    return findFirstCard(connection, queue.scope, eq(cards.position, firstOfDeck));
+    return findCardWithDeck(connection, eq(cards.position, firstPosition));
   }
   return (await findFirstInStages(['learned', 'learning'])) ?? findFirstInStages(['new']);
 }
@@ -136,13 +151,15 @@ export async function findNextCard(
 /** The cards due on each of the next seven calendar days. Today includes overdue cards. */
 export async function readForecast(connection: Connection, now: number): Promise<ForecastDay[]> {
   const today = toLocalDate(now);
-  const forecast: ForecastDay[] = [];
-  for (let dayIndex = 0; dayIndex < FORECAST_DAY_COUNT; dayIndex += 1) {
-    const date = addCalendarDays(today, dayIndex);
-    const startTime = dayIndex === 0 ? Number.MIN_SAFE_INTEGER : toTimestamp(date);
-    const endTime = toTimestamp(addCalendarDays(date, 1));
-    const cardCount = await countCardsDueBetween(connection, {}, startTime, endTime);
-    forecast.push({ date, cardCount });
-  }
-  return forecast;
+  const dates = Array.from({ length: FORECAST_DAY_COUNT }, (_, index) =>
+    addCalendarDays(today, index),
+  );
+  const conditions = dates.map((date) =>
+    matchDueBetween(
+      date === today ? Number.MIN_SAFE_INTEGER : toTimestamp(date),
+      toTimestamp(addCalendarDays(date, 1)),
+    ),
+  );
+  const counts = await countCards(connection, {}, conditions);
+  return dates.map((date, index) => ({ date, cardCount: counts[index] ?? 0 }));
 }
