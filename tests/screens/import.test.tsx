@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { formatCardRows } from '@/lib/import/format-deck';
 import { cards, decks } from '@/services/storage/schema/cards';
@@ -102,7 +102,8 @@ test('another column can be the back', async () => {
 test('custom separators can be typed when none is detected', async () => {
   await previewText('aqua~water\nignis~fire');
 
-  fireEvent.press(screen.getAllByRole('radio', { name: 'Other' })[0]);
+  const choices = within(screen.getByLabelText('Between front and back'));
+  fireEvent.press(choices.getByRole('radio', { name: 'Other' }));
   await enterText('Separator between front and back', '~');
   await pressControl('Preview 2 cards');
   await pressControl('Import 2 cards');
