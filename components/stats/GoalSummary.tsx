@@ -24,7 +24,8 @@ function describeDays({ chart, dailyGoalMin }: Props): string[] {
   const average = `${formatMinutes(Math.round(chart.totalMinutes / dayCount))} a day`;
   if (dailyGoalMin === 0) return [average];
   const metCount = chart.bars.filter(({ minutes }) => minutes >= dailyGoalMin).length;
-  return [average, `${formatMinutes(dailyGoalMin)} goal met on ${formatCount(metCount, 'day')}`];
+  const goal = `${formatMinutes(dailyGoalMin)} goal`;
+  return [average, metCount === 0 ? goal : `${goal} met on ${formatCount(metCount, 'day')}`];
 }
 
 /** How the period compares with the daily goal. Hourly bars have no goal line, so Day gets a bar. */
