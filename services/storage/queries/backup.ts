@@ -84,7 +84,7 @@ export async function deleteStudyRows(connection: Connection): Promise<void> {
 }
 
 export async function deleteAllRows(connection: Connection): Promise<void> {
-  await deleteStudyRows(connection);
+  await runWithLargeCache(connection, () => deleteStudyRows(connection));
   await connection.delete(entitlement);
 }
 
