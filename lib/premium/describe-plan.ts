@@ -16,7 +16,7 @@ function getPremiumTitle(productId: string | null): string {
 }
 
 export function describePlan(entitlement: Entitlement | null, now: number): PlanDescription {
-  const { productId = null, expiresAt = null } = entitlement ?? {};
+  const { productId = null, expiresAt = null, lastCheckedAt = 0 } = entitlement ?? {};
   const hasExpired = expiresAt !== null && expiresAt <= now;
 
   if (!isPremiumActive(entitlement, now)) {
@@ -29,7 +29,7 @@ export function describePlan(entitlement: Entitlement | null, now: number): Plan
   }
 
   const title = getPremiumTitle(productId);
-  if (expiresAt === null) return { title, detail: 'Active' };
+  if (expiresAt === null || expiresAt <= lastCheckedAt) return { title, detail: 'Active' };
   if (!hasExpired) return { title, detail: `Valid until ${formatDay(expiresAt)}` };
   return { title, detail: `Go online by ${formatDay(expiresAt + GRACE_PERIOD_MS)} to keep it` };
 }

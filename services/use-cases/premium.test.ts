@@ -38,6 +38,17 @@ test.each([
   expect(await services.database.read(readEntitlement)).toBeNull();
 });
 
+test('a purchase that awaits approval stores nothing', async () => {
+  const services = await createTestServices();
+  jest
+    .spyOn(services.billing, 'purchase')
+    .mockResolvedValue({ premium: false, productId: 'premium_monthly', expiresAt: null });
+
+  await purchasePremium(services, 'premium_monthly');
+
+  expect(await services.database.read(readEntitlement)).toBeNull();
+});
+
 describe('a purchase that completes after the 30-second timeout', () => {
   async function purchaseSlowly() {
     const services = await createTestServices();
@@ -56,10 +67,10 @@ describe('a purchase that completes after the 30-second timeout', () => {
     expect(await getIsPremium(await purchaseSlowly())).toBe(false);
   });
 
-  test.each([refreshEntitlement, restorePurchases])('is found by %p', async (askStore) => {
+  test.each([refreshEntitlement, restorePurchases])('is found by %p', async (queryStore) => {
     const services = await purchaseSlowly();
 
-    await askStore(services);
+    await queryStore(services);
 
     expect(await getIsPremium(services)).toBe(true);
   });
@@ -73,6 +84,18 @@ test('a successful check ends Premium at its expiry, with no grace period', asyn
   await refreshEntitlement(services);
 
   expect(await getIsPremium(services)).toBe(false);
+});
+
+test('a successful check keeps Premium that the store confirms after its expiry', async () => {
+  const services = await createTestServices();
+  jest
+    .spyOn(services.billing, 'getEntitlement')
+    .mockResolvedValue({ premium: true, productId: 'premium_monthly', expiresAt: MONTHLY_EXPIRY });
+  services.clock.setTime(MONTHLY_EXPIRY + 10 * DAY_MS);
+
+  await refreshEntitlement(services);
+
+  expect(await getIsPremium(services)).toBe(true);
 });
 
 test.each([

@@ -31,27 +31,27 @@ async function cacheAnswer(
   });
 }
 
-async function completeTransaction(
-  { database, clock }: Services,
-  request: Promise<StoreEntitlement>,
-): Promise<boolean> {
-  const answer = await waitForStore(request);
-  await database.write((connection) => cacheAnswer(connection, answer, clock.now()));
-  return answer.premium;
-}
-
 export function loadProducts({ billing }: Services): Promise<BillingProduct[]> {
   return waitForStore(billing.getProducts());
 }
 
 /** Resolves to whether the purchase granted Premium; it may instead await approval. */
-export function purchasePremium(services: Services, productId: string): Promise<boolean> {
-  return completeTransaction(services, services.billing.purchase(productId));
+export async function purchasePremium(
+  { billing, database, clock }: Services,
+  productId: string,
+): Promise<boolean> {
+  const answer = await waitForStore(billing.purchase(productId));
+  // A pending purchase is not cached, since its `productId` would read as a lapsed plan.
+  if (answer.premium)
+    await database.write((connection) => cacheAnswer(connection, answer, clock.now()));
+  return answer.premium;
 }
 
 /** Resolves to whether the store account has Premium. */
-export function restorePurchases(services: Services): Promise<boolean> {
-  return completeTransaction(services, services.billing.restore());
+export async function restorePurchases({ billing, database, clock }: Services): Promise<boolean> {
+  const answer = await waitForStore(billing.restore());
+  await database.write((connection) => cacheAnswer(connection, answer, clock.now()));
+  return answer.premium;
 }
 
 /** Asks the store for the current entitlement. While it cannot answer, the cached one stands. */
