@@ -6,6 +6,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { useProducts, type useStoreActions } from '@/hooks/premium/use-store';
+import { useOnForeground } from '@/hooks/use-time';
 import { FREE_DECK_COUNT, type PaywallReason } from '@/lib/premium/limits';
 import { BillingError, type BillingProduct } from '@/services/interfaces/billing';
 
@@ -58,6 +59,11 @@ export function PremiumOffer({ reason, store }: Props): ReactNode {
   const subtitle =
     Object.entries(REASON_TEXT).find(([key]) => key === reason)?.[1] ??
     'Everything you need to reach the summit.';
+
+  // The user may have left to turn off airplane mode.
+  useOnForeground(() => {
+    if (problem !== null) void productsQuery.refetch();
+  });
 
   if (problem !== null) {
     const retryButton = (

@@ -1,8 +1,6 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { invalidateData } from '@/hooks/query-client';
 import { useOnForeground, useOnTimestamp } from '@/hooks/use-time';
 import { refreshEntitlement } from '@/services/use-cases/premium';
 
@@ -11,12 +9,13 @@ import { usePremiumStatus } from './use-entitlement';
 /** Checks with the store at launch, on foreground and when the subscription is due to expire. */
 export function useEntitlementRefresh(): void {
   const services = useServices();
-  const queryClient = useQueryClient();
-  const entitlement = usePremiumStatus().data?.entitlement;
+  const { data: status, refetch } = usePremiumStatus();
+  const entitlement = status?.entitlement;
 
   function checkEntitlement(): void {
+    // Other queries stay cached: those that depend on Premium have it in their key.
     refreshEntitlement(services)
-      .then(() => invalidateData(queryClient))
+      .then(() => refetch())
       .catch(console.error);
   }
 

@@ -26,6 +26,7 @@ type StoreActions = {
   isRestoring: boolean;
 };
 
+const PRODUCTS_QUERY_KEY = ['products'];
 const STORE_MUTATION_KEY = ['store'];
 
 const BILLING_ERROR_MESSAGES: Record<BillingErrorCode, string> = {
@@ -51,7 +52,7 @@ const RESULT_MESSAGES = {
 export function useProducts(): UseQueryResult<BillingProduct[] | BillingError> {
   const services = useServices();
   return useQuery({
-    queryKey: ['products'],
+    queryKey: PRODUCTS_QUERY_KEY,
     queryFn: () =>
       loadProducts(services).catch((error: unknown) => {
         if (error instanceof BillingError) return error;
@@ -87,6 +88,9 @@ export function useStoreActions(onGranted?: () => void): StoreActions {
     },
     onError: (error) => {
       if (!(error instanceof BillingError)) return reportFailure(error, 'Couldn’t finish that.');
+      // An open Paywall replaces its prices with "Connect to buy".
+      if (error.code === 'offline')
+        queryClient.setQueriesData({ queryKey: PRODUCTS_QUERY_KEY }, error);
       showToast({
         message: BILLING_ERROR_MESSAGES[error.code],
         isError: error.code !== 'cancelled',

@@ -91,6 +91,27 @@ describe('Paywall', () => {
     expect(screen.getByRole('button', { name: BUY_YEARLY })).toBeOnTheScreen();
   });
 
+  test('returning to the app loads the prices once the phone is back online', async () => {
+    const services = await createTestServices();
+    services.billing.setMode('offline');
+    await renderApp(services, '/paywall');
+
+    services.billing.setMode('grant');
+    await resumeAppAt('2027-02-01T10:01');
+
+    expect(screen.getByRole('button', { name: BUY_YEARLY })).toBeOnTheScreen();
+  });
+
+  test('a purchase made after going offline shows "Connect to buy"', async () => {
+    const services = await createTestServices();
+    await renderApp(services, '/paywall');
+    services.billing.setMode('offline');
+
+    await pressControl(BUY_YEARLY);
+
+    expect(screen.getByText('Connect to buy')).toBeOnTheScreen();
+  });
+
   test('without store billing it says that purchases are not available', async () => {
     const services = await createTestServices();
     services.billing.setMode('unavailable');
@@ -154,6 +175,18 @@ describe('More', () => {
     await resumeAppAt('2027-02-01T11:00');
 
     expect(screen.getByText('Premium · Yearly')).toBeOnTheScreen();
+  });
+
+  test('the answer to a check rereads only the entitlement', async () => {
+    const services = await createTestServices();
+    services.billing.setMode('slow');
+    await renderApp(services, '/more');
+    const runSpy = jest.spyOn(services.sql, 'run');
+
+    await advanceClock(3000);
+
+    const tableNames = runSpy.mock.calls.flatMap(([sql]) => /from "(\w+)"/.exec(sql)?.[1] ?? []);
+    expect([...new Set(tableNames)]).toEqual(['entitlement']);
   });
 
   test('a Premium user’s support mail carries the version and the priority flag', async () => {
