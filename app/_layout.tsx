@@ -37,7 +37,7 @@ export default function RootLayout(): ReactNode {
             </Stack.Protected>
           </Stack>
         </SheetProvider>
-      </ToastProvider>{' '}
+      </ToastProvider>
     </ConfirmationProvider>
   );
 }
