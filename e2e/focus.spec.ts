@@ -1,8 +1,13 @@
-import { expect, openEmptyApp, pressControl, test } from '@/e2e/support/test';
+import { expect, openApp, openEmptyApp, pressControl, test } from '@/e2e/support/test';
 import { holdStepper, startFirstSession } from '@/e2e/support/timer';
 
-test('a one-minute session is still saved after a restart', async ({ page }) => {
-  await openEmptyApp(page, '/timer-settings');
+test('a newcomer’s one-minute session is still saved after a restart', async ({ page }) => {
+  await openApp(page);
+  await pressControl(page, 'Dark', 'radio');
+  await pressControl(page, 'Continue');
+  await page.getByLabel('Name', { exact: true }).fill('Chemistry');
+  await pressControl(page, 'Start studying');
+  await pressControl(page, 'Timer settings');
   await holdStepper(page, 'Decrease Focus', '1 min');
   await pressControl(page, 'Back');
   await startFirstSession(page);
@@ -12,6 +17,8 @@ test('a one-minute session is still saved after a restart', async ({ page }) => 
   await page.reload();
 
   await expect(page.getByLabel('1 session today')).toBeVisible();
+  await openApp(page, '/subjects');
+  await expect(page.getByRole('button', { name: 'Chemistry, 1 session, 1m' })).toBeVisible();
 });
 
 test('a running timer survives a restart', async ({ page }) => {
