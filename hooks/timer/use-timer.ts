@@ -1,4 +1,4 @@
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 
@@ -7,7 +7,6 @@ import { useServices } from '@/context/ServicesContext';
 import { useTimerPermissionPrompt } from '@/hooks/notifications/use-timer-permission-prompt';
 import { DATA_QUERY_PREFIX, invalidateData } from '@/hooks/query-client';
 import { reportFailure } from '@/hooks/use-data-mutation';
-import { useDataQuery } from '@/hooks/use-data-query';
 import { usePreference } from '@/hooks/use-preference';
 import { SECOND_MS } from '@/lib/time/units';
 import { getRemainingMs, hasReachedZero } from '@/lib/timer/countdown';
@@ -36,11 +35,12 @@ type TimerCommands = {
   selectSubject: (subjectId: string | null) => void;
 };
 
-const TIMER_KEY = 'timer';
-const TIMER_QUERY_KEY = [DATA_QUERY_PREFIX, TIMER_KEY];
+const TIMER_QUERY_KEY = [DATA_QUERY_PREFIX, 'timer'];
 
+/** Unlike `useDataQuery`, it stays subscribed without focus: a phase can end under any screen. */
 export function useTimerQuery(): UseQueryResult<TimerState> {
-  return useDataQuery({ key: [TIMER_KEY], read: readTimer });
+  const { database } = useServices();
+  return useQuery({ queryKey: TIMER_QUERY_KEY, queryFn: () => database.read(readTimer) });
 }
 
 /** Null until it has loaded. It changes on a command or a completion, not every second. */

@@ -34,6 +34,15 @@ describe('end of a phase', () => {
     expect(playHaptic.mock.calls).toEqual([['success']]);
   });
 
+  test('it is announced on a screen outside the main navigator', async () => {
+    await renderOneMinuteTimer();
+    await act(async () => router.navigate('/restore'));
+
+    await advanceClock(MINUTE_MS);
+
+    expect(screen.getByText('Session complete')).toBeOnTheScreen();
+  });
+
   test('the message waits on another screen and can start the break', async () => {
     const services = await renderOneMinuteTimer('/subjects');
     await advanceClock(MINUTE_MS);
