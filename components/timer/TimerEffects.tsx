@@ -16,7 +16,8 @@ import { PhaseEndBanner } from './PhaseEndBanner';
 
 type Props = { timer: Timer };
 
-const MAX_BANNER_WIDTH = 420;
+/** How far a banner extends past each side of the page column, so that it covers the header. */
+const BANNER_OVERHANG = 8;
 /** The screens that show the timer with a Start button of their own. */
 const TIMER_PATHNAMES = ['/', '/clock'];
 
@@ -33,7 +34,7 @@ function LoadedTimerEffects({ timer }: Props): ReactNode {
   const isCelebrating = celebration !== null && !pathname.endsWith('/review');
   if (!announcement && !isCelebrating) return null;
 
-  const width = Math.min(contentWidth + 16, MAX_BANNER_WIDTH);
+  const width = contentWidth + 2 * BANNER_OVERHANG;
   // The portal puts the banners above an open sheet.
   return (
     <Portal>
@@ -44,7 +45,7 @@ function LoadedTimerEffects({ timer }: Props): ReactNode {
               key={timer.completedPhaseCount}
               {...announcement}
               timer={timer}
-              hasTimerControls={pathname === '/' || pathname === '/clock'}
+              hasTimerControls={TIMER_PATHNAMES.includes(pathname)}
               onStart={startTimer}
             />
           )}
