@@ -43,16 +43,24 @@ export function useOnTimestamp(timestamp: number | null, callback: () => void): 
   }, [timestamp, clock, lifecycle]);
 }
 
+/** Calls `callback` whenever the date may have changed: at each midnight and on foreground. */
+export function useOnDateCheck(callback: () => void): void {
+  const { clock } = useServices();
+  const [nextMidnight, setNextMidnight] = useState(() => getNextMidnight(clock.now()));
+
+  function handleDateCheck(): void {
+    setNextMidnight(getNextMidnight(clock.now()));
+    callback();
+  }
+
+  useOnForeground(handleDateCheck);
+  useOnTimestamp(nextMidnight, handleDateCheck);
+}
+
 /** Today's date. It updates at midnight and on foreground. */
 export function useToday(): LocalDate {
   const { clock } = useServices();
-  const [checkedAt, setCheckedAt] = useState(() => clock.now());
-
-  function refreshDate(): void {
-    setCheckedAt(clock.now());
-  }
-
-  useOnForeground(refreshDate);
-  useOnTimestamp(getNextMidnight(checkedAt), refreshDate);
-  return toLocalDate(checkedAt);
+  const [today, setToday] = useState(() => toLocalDate(clock.now()));
+  useOnDateCheck(() => setToday(toLocalDate(clock.now())));
+  return today;
 }
