@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useSubjects } from './use-subjects';
 
@@ -8,17 +8,25 @@ import { useSubjects } from './use-subjects';
  * receives its id once this screen is focused again.
  */
 export function useCreateSubjectFlow(onCreated: (subjectId: string) => void): () => void {
-  const subjects = useSubjects().data ?? [];
-  const [earlierIds, setEarlierIds] = useState<string[] | null>(null);
-  const createdId = earlierIds && subjects.find(({ id }) => !earlierIds.includes(id))?.id;
-  const handleCreated = useEffectEvent(onCreated);
+  const { data: subjects = [], refetch } = useSubjects();
+  const isFocused = useIsFocused();
+  // Null unless the form is open, so that a subject created elsewhere is never reported.
+  const earlierIdsRef = useRef<string[] | null>(null);
+
+  const reportCreatedSubject = useEffectEvent(async (earlierIds: string[]) => {
+    const { data } = await refetch();
+    const createdSubject = data?.find(({ id }) => !earlierIds.includes(id));
+    if (createdSubject) onCreated(createdSubject.id);
+  });
 
   useEffect(() => {
-    if (createdId) handleCreated(createdId);
-  }, [createdId]);
+    if (!isFocused || earlierIdsRef.current === null) return;
+    void reportCreatedSubject(earlierIdsRef.current);
+    earlierIdsRef.current = null;
+  }, [isFocused]);
 
   return function openSubjectForm() {
-    setEarlierIds(subjects.map(({ id }) => id));
+    earlierIdsRef.current = subjects.map(({ id }) => id);
     router.navigate('/subjects/new');
   };
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useServices } from '@/context/ServicesContext';
 import { useDataMutation } from '@/hooks/use-data-mutation';
 import {
   type Subject,
@@ -13,7 +14,7 @@ type SubjectFormOptions = {
   /** Omitted for a new subject. */
   subject?: Subject;
   subjects: Subject[];
-  onSaved: (subjectId: string) => void;
+  onSaved: () => void;
 };
 
 export type SubjectForm = {
@@ -25,23 +26,29 @@ export type SubjectForm = {
 };
 
 export function useSubjectForm({ subject, subjects, onSaved }: SubjectFormOptions): SubjectForm {
-  const [initialFields] = useState<SubjectFields>(
-    subject ?? { name: '', color: suggestSubjectColor(subjects), icon: 'book' },
-  );
-  // Fixed at mount, so that the saved subject is not reported as its own duplicate while closing.
-  const [otherSubjects] = useState(subjects.filter(({ id }) => id !== subject?.id));
-  const [fields, setFields] = useState(initialFields);
+  const { createId } = useServices();
+  // A new subject has its id from the start, so that once saved it is not its own duplicate.
+  const [subjectId] = useState(() => subject?.id ?? createId());
+  const [editedFields, setFields] = useState<SubjectFields | null>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const saveMutation = useDataMutation(saveSubject, {
     failureMessage: 'Couldn’t save the subject.',
     onSuccess: onSaved,
   });
 
+  // Derived on each render, because `subjects` can be a stale cached list when the form mounts.
+  const otherSubjects = subjects.filter(({ id }) => id !== subjectId);
+  const initialFields: SubjectFields = subject ?? {
+    name: '',
+    color: suggestSubjectColor(otherSubjects),
+    icon: 'book',
+  };
+  const fields = editedFields ?? initialFields;
   const nameError = validateSubjectName(fields.name, otherSubjects);
 
   function submitForm(): void {
     setWasSubmitted(true);
-    if (nameError === null) saveMutation.mutate({ ...fields, id: subject?.id });
+    if (nameError === null) saveMutation.mutate({ ...fields, id: subjectId });
   }
 
   return {

@@ -6,7 +6,7 @@ export const MAX_SUBJECT_NAME_LENGTH = 40;
 export type SubjectFields = { name: string; color: string; icon: SubjectIconName };
 export type Subject = SubjectFields & { id: string; archived: boolean };
 
-/** Names with the same key are duplicates. Upper-casing first folds "ß" and "SS" together. */
+/** Names with the same key are duplicates. Upper-casing last folds "ß" and "SS" together. */
 export function createSubjectNameKey(name: string): string {
   return cleanText(name).normalize('NFKC').toLowerCase().toUpperCase().normalize('NFKC');
 }

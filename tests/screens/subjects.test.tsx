@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { subjects } from '@/services/storage/schema/subjects';
 import { createTestServices } from '@/tests/support/create-test-services';
@@ -13,8 +14,10 @@ import {
   getPathname,
   pressControl,
   renderApp,
+  resumeAppAt,
   waitForIdle,
 } from '@/tests/support/render-app';
+import { createRunningTimer } from '@/tests/support/timer';
 
 test('an empty list offers to create a subject', async () => {
   await renderApp(await createTestServices(), '/subjects');
@@ -55,6 +58,23 @@ test('a duplicate name is reported beside the field', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(
     'You already have a subject called Chemistry.',
   );
+});
+
+test('the name of a deleted subject can be used again', async () => {
+  const services = await createTestServices();
+  await insertSubject(services, 'Law');
+  await renderApp(services);
+  await act(async () => router.navigate('/subjects'));
+  await waitForIdle();
+  await pressControl(/^Law/);
+  await pressControl('Delete subject');
+  await pressControl('Delete');
+
+  await pressControl('Add subject');
+  await enterText('Name', 'Law');
+  await pressControl('Save subject');
+
+  expect(await readRows(services, subjects)).toMatchObject([{ name: 'Law' }]);
 });
 
 test('a double tap on Save creates one subject', async () => {
@@ -118,4 +138,18 @@ test('an unknown subject id shows the not-found page', async () => {
   await renderApp(await createTestServices(), '/subjects/missing');
 
   expect(screen.getByText('We can’t find that subject')).toBeOnTheScreen();
+});
+
+test('after the picker’s form is closed, a subject created elsewhere is not selected', async () => {
+  const services = await createRunningTimer();
+  await renderApp(services);
+  await pressControl('Subject: No subject');
+  await pressControl('New subject');
+  await act(async () => router.back());
+  await waitForIdle();
+
+  await insertSubject(services, 'Law');
+  await resumeAppAt('2027-02-01T10:05');
+
+  expect(screen.getByRole('button', { name: 'Subject: No subject' })).toBeOnTheScreen();
 });
