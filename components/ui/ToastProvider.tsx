@@ -61,7 +61,14 @@ export function ToastProvider({ children }: Props): ReactNode {
       {children}
       <KeyboardStickyView pointerEvents="box-none" style={[styles.outlet, { paddingBottom }]}>
         <View style={styles.toastArea}>
-          <Toast config={TOAST_CONFIG} position="bottom" avoidKeyboard={false} bottomOffset={0} />
+          {/* Until the first toast, the default type is an invisible view that blocks touches. */}
+          <Toast
+            config={TOAST_CONFIG}
+            type="message"
+            position="bottom"
+            avoidKeyboard={false}
+            bottomOffset={0}
+          />
         </View>
       </KeyboardStickyView>
     </FooterHeightContext>
