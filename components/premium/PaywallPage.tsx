@@ -17,8 +17,8 @@ const MAX_HERO_HEIGHT = 340;
 const HERO_CROP = { top: -20, bottom: 484 };
 
 export function PaywallPage({ title, subtitle, footer, children }: Props): ReactNode {
-  const { height } = useWindowDimensions();
-  const spareHeight = height - CONTENT_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const spareHeight = height - CONTENT_HEIGHT * fontScale;
   const heroHeight = Math.min(Math.max(spareHeight, MIN_HERO_HEIGHT), MAX_HERO_HEIGHT);
   // On a short screen the plans come first, so that they are in view beside the Buy button.
   const isShort = spareHeight < MIN_HERO_HEIGHT;

@@ -69,7 +69,7 @@ export function PlanPicker({ products, selectedPeriod, onSelect }: Props): React
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', gap: 8 },
+  row: { flexDirection: 'row', gap: 8, marginVertical: 4 },
   plan: {
     flex: 1,
     padding: 15,

@@ -20,7 +20,7 @@ const REASON_TEXT: Record<PaywallReason, string> = {
   wallpapers: 'You’ve used your free wallpaper.',
   clockThemes: 'That clock theme comes with Premium.',
   sounds: 'That sound comes with Premium.',
-  stats: 'Months and deeper stats come with Premium.',
+  stats: 'Deeper stats come with Premium.',
 };
 
 const STORE_PROBLEMS = {
@@ -57,8 +57,7 @@ export function PremiumOffer({ reason, store }: Props): ReactNode {
   const products = Array.isArray(productsQuery.data) ? productsQuery.data : undefined;
   const product = products?.find(({ period }) => period === selectedPeriod) ?? products?.[0];
   const subtitle =
-    Object.entries(REASON_TEXT).find(([key]) => key === reason)?.[1] ??
-    'Everything you need to reach the summit.';
+    Object.entries(REASON_TEXT).find(([key]) => key === reason)?.[1] ?? 'Study without limits.';
 
   // The user may have left to turn off airplane mode.
   useOnForeground(() => {
