@@ -31,7 +31,7 @@ type FakeBillingOptions = {
 };
 
 const SLOW_PURCHASE_MS = 45 * SECOND_MS;
-const SLOW_QUERY_MS = 3 * SECOND_MS;
+const SLOW_QUERY_MS = 20 * SECOND_MS;
 
 const PRODUCTS: BillingProduct[] = [
   { id: 'premium_monthly', period: 'monthly', price: '$2.99' },

@@ -33,6 +33,7 @@ test('Paywall: slow store', async ({ page }) => {
   await openEmptyApp(page, '/paywall?reason=stats&store=slow');
   await captureScreen(page, 'paywall-loading');
 
+  await page.clock.fastForward(20_000);
   await pressControl(page, BUY_YEARLY);
   await captureScreen(page, 'paywall-buying');
 
