@@ -2,7 +2,6 @@ import { SwitchbackApp } from '@/SwitchbackApp';
 import { type ReactNode, Suspense, use, useEffect, useState } from 'react';
 import { DevSettings, Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-
 import type { DevEnvironment } from './create-dev-environment';
 import { DevControls } from './DevControls';
 

@@ -1,4 +1,3 @@
-
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
