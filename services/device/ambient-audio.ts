@@ -27,12 +27,11 @@ const STATUS_INTERVAL_MS = 5000;
 /** All sounds share one player, because the lock screen controls only one. */
 export function createAmbientAudio(): Omit<Audio, 'playChime'> {
   const listeners = new Set<() => void>();
+  const volumeBySoundId = new Map<SoundId, number>();
   let player: AudioPlayer | undefined;
   let isActiveForLockScreen = false;
   let loadedSoundId: SoundId | null = null;
   let playingSoundId: SoundId | null = null;
-  /** The arguments of the last `playAmbient`, with any later volume change. */
-  let selection: { soundId: SoundId | null; volume: number } = { soundId: null, volume: 0 };
   /** The latest play or stop request, until the player has carried it out. */
   let pendingRequest: { soundId: SoundId | null } | null = null;
 
@@ -46,14 +45,25 @@ export function createAmbientAudio(): Omit<Audio, 'playChime'> {
     for (const listener of listeners) listener();
   }
 
+  function fadeInSound(soundId: SoundId): void {
+    void fadeVolume(volumeBySoundId.get(soundId) ?? 0, FADE_IN_MS);
+  }
+
+  /** Since the pause, a fade-out may have zeroed the volume and a chime may have changed the mode. */
+  async function handleExternalResume(activePlayer: AudioPlayer, soundId: SoundId): Promise<void> {
+    fadeInSound(soundId);
+    await setInterruptionMode('doNotMix');
+    // Android's lock screen resumes without audio focus, so calls would not pause the sound.
+    // Only `play` requests the focus.
+    if (!activePlayer.paused) activePlayer.play();
+  }
+
   /** Adopts a change from outside the app: a call, the lock screen or unplugged headphones. */
   function syncWithPlayer(): void {
     if (!player || pendingRequest || player.isBuffering) return;
     const soundId = player.paused ? null : loadedSoundId;
     if (soundId !== null && playingSoundId === null) {
-      // Since the pause, a fade-out may have zeroed the volume and a chime may have changed the mode.
-      void fadeVolume(selection.volume, FADE_IN_MS);
-      setInterruptionMode('doNotMix').catch(console.error);
+      handleExternalResume(player, soundId).catch(console.error);
     }
     setPlayingSoundId(soundId);
   }
@@ -79,14 +89,15 @@ export function createAmbientAudio(): Omit<Audio, 'playChime'> {
       player = createAudioPlayer(null, { updateInterval: STATUS_INTERVAL_MS });
       player.addListener('playbackStatusUpdate', handleStatusUpdate);
     }
-    const isResuming = soundId === loadedSoundId;
+    // Dismissing Android's media controls unloads the file, and `play` does not load it again.
+    const isResuming = soundId === loadedSoundId && player.isLoaded;
     // Without a pause first: on iOS that deactivates the audio session while the next file loads.
     if (!isResuming) player.replace(SOUND_ASSETS[soundId]);
     if (!isResuming || player.paused) void fadeVolume(0, 0);
     loadedSoundId = soundId;
     player.loop = true;
     player.play();
-    void fadeVolume(selection.volume, FADE_IN_MS);
+    fadeInSound(soundId);
     showOnLockScreen(player, soundId);
   }
 
@@ -118,14 +129,13 @@ export function createAmbientAudio(): Omit<Audio, 'playChime'> {
 
   return {
     playAmbient: (soundId, volume) => {
-      selection = { soundId, volume };
+      volumeBySoundId.set(soundId, volume);
       return requestSound(soundId);
     },
     stopAmbient: () => requestSound(null),
     setAmbientVolume: (soundId, volume) => {
-      if (soundId !== selection.soundId) return;
-      selection = { soundId, volume };
-      if (!pendingRequest) void fadeVolume(volume, 0);
+      volumeBySoundId.set(soundId, volume);
+      if (soundId === loadedSoundId && !pendingRequest) void fadeVolume(volume, 0);
     },
     getPlayingSoundId: () => playingSoundId,
     subscribe: (listener) => {

@@ -185,6 +185,49 @@ describe('the lock screen and interruptions', () => {
     expect([player.volume, getInterruptionMode()]).toEqual([0.8, 'doNotMix']);
   });
 
+  test('Play on the lock screen is followed by a play call, which requests audio focus', async () => {
+    await requestSound('nature');
+    player.setPausedExternally(true);
+    player.play.mockClear();
+
+    player.setPausedExternally(false);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(player.play).toHaveBeenCalledTimes(1);
+  });
+
+  test('a pause directly after Play on the lock screen is kept', async () => {
+    await requestSound('nature');
+    player.setPausedExternally(true);
+
+    player.setPausedExternally(false);
+    player.setPausedExternally(true);
+    await jest.advanceTimersByTimeAsync(SETTLE_MS);
+
+    expect(player.paused).toBe(true);
+  });
+
+  test('Play on the lock screen after a cancelled switch uses the volume of the loaded sound', async () => {
+    await requestSound('nature');
+    await requestSound('lofi', 100, 0.3);
+    await requestSound(null);
+
+    player.setPausedExternally(false);
+    await jest.advanceTimersByTimeAsync(SETTLE_MS);
+
+    expect(player).toMatchObject({ source: 'nature', volume: 0.8 });
+  });
+
+  test('a sound plays again after dismissing the media controls unloaded it', async () => {
+    await requestSound('nature');
+    player.isLoaded = false;
+    player.setPausedExternally(true);
+
+    await requestSound('nature');
+
+    expect(player.paused).toBe(false);
+  });
+
   test('a refused start rejects and leaves the sound off', async () => {
     player.play.mockImplementationOnce(() => {
       throw new Error('Session activation failed');

@@ -6,7 +6,7 @@ export type Audio = {
   /** Fades in and loops `soundId`, in place of any other sound. `volume` is from 0 to 1. */
   playAmbient: (soundId: SoundId, volume: number) => Promise<void>;
   stopAmbient: () => Promise<void>;
-  /** Does nothing unless `soundId` is the sound that was played last. */
+  /** Audible at once if `soundId` is playing. Other sounds are unaffected. */
   setAmbientVolume: (soundId: SoundId, volume: number) => void;
   /** Follows the player, so it is null during a call or after a lock-screen pause. */
   getPlayingSoundId: () => SoundId | null;

@@ -9,14 +9,16 @@ export function createFakeAudioPlayer(source: unknown) {
     loop: false,
     paused: true,
     isBuffering: false,
+    isLoaded: source !== null,
     play: jest.fn(() => {
-      player.paused = false;
+      player.paused = !player.isLoaded;
     }),
     pause: jest.fn(() => {
       player.paused = true;
     }),
     replace: (newSource: unknown) => {
       player.source = newSource;
+      player.isLoaded = true;
     },
     seekTo: jest.fn(async () => undefined),
     setActiveForLockScreen: jest.fn(),
