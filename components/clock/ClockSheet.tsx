@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
@@ -18,7 +19,8 @@ const EXIT_ANIMATION = FadeOut.duration(150);
 export function ClockSheet({ rect, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const { bottomInset } = usePageLayout();
-  useAndroidBack(true, onClose);
+  // The sheet stays open beneath the Paywall, where Back must close the Paywall.
+  useAndroidBack(useIsFocused(), onClose);
 
   return (
     <Animated.View

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { MINUTE_MS, SECOND_MS } from '@/lib/time/units';
 import { updateTimer } from '@/services/use-cases/timer';
@@ -11,6 +12,7 @@ import {
   pressControl,
   renderApp,
   resumeAppAt,
+  waitForIdle,
 } from '@/tests/support/render-app';
 
 let services: TestServices;
@@ -83,6 +85,32 @@ describe('the display', () => {
     expect(screen.getByTestId('clock-dimmer')).toBeOnTheScreen();
   });
 });
+
+if (Platform.OS === 'android') {
+  describe('the Android back button', () => {
+    async function pressBackButton() {
+      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+      await waitForIdle();
+    }
+
+    test('closes the options before the clock', async () => {
+      await openClockOptions();
+
+      await pressBackButton();
+
+      expect(screen.getByRole('button', { name: 'Clock options' })).toBeCollapsed();
+    });
+
+    test('closes a Paywall that was opened from the options', async () => {
+      await openClockOptions();
+      await pressControl('Ember, Premium', 'radio');
+
+      await pressBackButton();
+
+      expect(getPathname()).toBe('/clock');
+    });
+  });
+}
 
 describe('themes', () => {
   test('a chosen theme survives a relaunch', async () => {
