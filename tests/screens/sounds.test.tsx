@@ -140,3 +140,8 @@ test('a renewal starts nothing once the fallback has been stopped', async () => 
 
   expect(listCheckedSwitchNames()).toEqual([]);
 });
+
+test('only a swipe from the edge goes back, so that a slider can be dragged', async () => {
+  await renderApp(services, '/sounds');
+  expect(screen.UNSAFE_queryAllByProps({ fullScreenSwipeEnabled: false })).not.toHaveLength(0);
+});
