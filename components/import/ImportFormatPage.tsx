@@ -92,7 +92,6 @@ export function ImportFormatPage({
         <PreviewCard card={firstCard} />
       ) : (
         <>
-          {' '}
           <Notice
             icon={TriangleAlert}
             iconColor="accent"
