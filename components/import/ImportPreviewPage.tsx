@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { ImportDestination } from '@/hooks/import/use-import-destination';
-import { describeDroppedMedia, describeFormat } from '@/lib/import/describe-import';
+import { describeDroppedContent, describeFormat } from '@/lib/import/describe-import';
 import { type DailyPace, shouldOfferPace } from '@/lib/import/spread-due-dates';
 import { formatCount, formatNumber } from '@/lib/text/format-count';
 import type { ImportRequest } from '@/services/use-cases/import-cards';
@@ -108,7 +108,7 @@ export function ImportPreviewPage({
           />
         </Notice>
       )}
-      <RowGroup footnote={describeDroppedMedia(preview.droppedMedia)}>
+      <RowGroup footnote={describeDroppedContent(preview)}>
         <ListRow
           icon={SlidersHorizontal}
           title="Format"

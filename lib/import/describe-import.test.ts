@@ -1,5 +1,5 @@
 import {
-  describeDroppedMedia,
+  describeDroppedContent,
   describeFormat,
   describePace,
   suggestDeckName,
@@ -27,9 +27,20 @@ it.each([
 });
 
 it('counts the media that is left out', () => {
-  expect(describeDroppedMedia({ imageCount: 2, soundCount: 1 })).toBe(
+  expect(describeDroppedContent(parseCardText('a<img src=a>\tb<img src=b>[sound:c]'))).toBe(
     'Cards hold text only, so 2 images and 1 sound will be left out.',
   );
+});
+
+it('names the text of an unused column, also far down the file', () => {
+  const result = parseCardText(`${'a\tb\n'.repeat(1500)}dog\ta pet\tloyal\ncat\ta pet\taloof`);
+  expect(describeDroppedContent(result)).toBe(
+    'Other columns will be left out of 2 rows, such as “loyal” on line 1,501.',
+  );
+});
+
+it('does not count Anki metadata as left out', () => {
+  expect(describeDroppedContent(parseCardText('#tags column:3\na\tb\tverbs'))).toBeUndefined();
 });
 
 it('counts a partial last day of a pace', () => {

@@ -3,7 +3,7 @@ import { MAX_TITLE_LENGTH } from '@/lib/text/validate-text';
 
 import type { SourceDeck } from './select-cards';
 import type { DailyPace } from './spread-due-dates';
-import type { MediaCounts, ParseResult } from './types';
+import type { ParseResult } from './types';
 
 export type SeparatorChoice = { value: string; label: string };
 
@@ -23,6 +23,13 @@ export const ROW_SEPARATOR_CHOICES: SeparatorChoice[] = [
 ];
 
 const DEFAULT_DECK_NAME = 'Imported cards';
+const MAX_SHOWN_LENGTH = 32;
+
+export function shortenExcerpt(excerpt: string): string {
+  const characters = [...excerpt.replace(/\s+/g, ' ')];
+  const ellipsis = characters.length > MAX_SHOWN_LENGTH ? '…' : '';
+  return characters.slice(0, MAX_SHOWN_LENGTH).join('') + ellipsis;
+}
 
 /** "Split by comma · Columns 1 and 3 of 5 · HTML". It names the columns whenever some are left out. */
 export function describeFormat({
@@ -41,13 +48,22 @@ export function describeFormat({
     .join(' · ');
 }
 
-export function describeDroppedMedia({ imageCount, soundCount }: MediaCounts): string | undefined {
-  const counts = [
+/** Names what the imported rows lose: text in unused columns, images and sounds. */
+export function describeDroppedContent({
+  droppedText,
+  droppedMedia: { imageCount, soundCount },
+}: Pick<ParseResult, 'droppedText' | 'droppedMedia'>): string | undefined {
+  const mediaCounts = [
     imageCount > 0 && formatCount(imageCount, 'image'),
     soundCount > 0 && formatCount(soundCount, 'sound'),
   ].filter(Boolean);
-  if (counts.length === 0) return undefined;
-  return `Cards hold text only, so ${counts.join(' and ')} will be left out.`;
+  const sentences = [
+    droppedText &&
+      `Other columns will be left out of ${formatCount(droppedText.rowCount, 'row')}, such as “${shortenExcerpt(droppedText.excerpt)}” on line ${formatNumber(droppedText.line)}.`,
+    mediaCounts.length > 0 &&
+      `Cards hold text only, so ${mediaCounts.join(' and ')} will be left out.`,
+  ];
+  return sentences.filter(Boolean).join(' ') || undefined;
 }
 
 export function describePace(cardCount: number, pace: DailyPace): string {

@@ -1,5 +1,3 @@
-import { removeListMarkers } from './notes';
-
 /** The `#key:value` lines of an Anki export, or Excel's `sep=` line, and the text below them. */
 export type Directives = {
   body: string;
@@ -41,15 +39,7 @@ function parseSeparator(value: string | undefined): string | undefined {
   return namedSeparator ?? [...SEPARATORS_BY_NAME.values()].find((item) => value.startsWith(item));
 }
 
-/** Blanks the lines of a Markdown code fence around `text`, so that line numbers stay the same. */
-function removeCodeFence(text: string): string {
-  const trimmedText = text.trimEnd();
-  if (!/^```\w*\n/.test(text) || !trimmedText.endsWith('\n```')) return text;
-  return trimmedText.slice(text.indexOf('\n'), -'```'.length);
-}
-
-export function readDirectives(source: string): Directives {
-  const text = removeCodeFence(source);
+export function readDirectives(text: string): Directives {
   const metadataColumns = new Map<string, number>();
   const excelMatch = EXCEL_SEPARATOR_PATTERN.exec(text);
   if (excelMatch) {
@@ -71,7 +61,7 @@ export function readDirectives(source: string): Directives {
     }
   }
   if (![...values.keys()].some((key) => ANKI_KEY_PATTERN.test(key))) {
-    return { body: removeListMarkers(text), lineCount: 0, isAnki: false, metadataColumns };
+    return { body: text, lineCount: 0, isAnki: false, metadataColumns };
   }
 
   for (const kind of METADATA_KINDS) {

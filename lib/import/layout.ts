@@ -26,10 +26,17 @@ export function getCell(cells: string[], column: number | undefined): string {
   return column === undefined ? '' : (cells[column - 1] ?? '').trim();
 }
 
+/** Whether `cells[index]` is the `000` of `1,000`. */
+function isThousandsGroup(cells: string[], index: number): boolean {
+  return /\d$/.test(cells[index - 1] ?? '') && /^\d{3}\b/.test(cells[index] ?? '');
+}
+
 /** Splits a free-text row at its first separator that no space follows, or else at its first. */
 export function joinFreeText(cells: string[], separator: string): string[] {
   if (cells.length <= 2) return cells;
-  const unspacedIndex = cells.findIndex((cell, index) => index > 0 && /^\S/.test(cell));
+  const unspacedIndex = cells.findIndex(
+    (cell, index) => index > 0 && /^\S/.test(cell) && !isThousandsGroup(cells, index),
+  );
   const backIndex = isTableSeparator(separator) ? Math.max(1, unspacedIndex) : 1;
   return [cells.slice(0, backIndex).join(separator), cells.slice(backIndex).join(separator)];
 }
@@ -61,7 +68,9 @@ function isNumbering(rows: Row[], column: number): boolean {
   const values = rows.map(({ cells }) => getCell(cells, column)).filter(Boolean);
   const numbers = values.map((value) => (/^\d+[.)]?$/.test(value) ? parseInt(value, 10) : NaN));
   const stepCount = numbers.filter((number, index) => number - 1 === numbers[index - 1]).length;
-  return !numbers.includes(NaN) && stepCount * 2 >= numbers.length;
+  // Consecutive years are fronts; row numbers start at 0 or 1.
+  const [firstNumber = 0] = numbers;
+  return firstNumber <= 1 && !numbers.includes(NaN) && stepCount * 2 >= numbers.length;
 }
 
 /** Whether every column up to `column` repeats one value, such as a topic or a language. */

@@ -58,6 +58,7 @@ describe('refused input', () => {
     ['a\t"open\nb\tc\ninch\t1"', { code: 'ambiguous_quotes', line: 1 }],
     ['a,"open\nb,c\ninch,1"', { code: 'ambiguous_quotes', line: 1 }],
     ['uno\none\ndos\ntwo', { code: 'unknown_separator' }],
+    ['Q: uno\nA: one\n\nQ: dos\nA: two', { code: 'unknown_separator' }],
     ['a, b&c, d&'.repeat(20), { code: 'unknown_separator' }],
   ])('names the problem of %j', (text, expectedProblem) => {
     expect(findProblem(text)).toEqual(expectedProblem);

@@ -84,11 +84,6 @@ describe('equivalent files', () => {
     ['mixed dashes', 'uno - one\ndos – two'],
     ['arrows', 'uno => one\ndos => two'],
     ['unspaced colons', 'uno:one\ndos:two'],
-    ['bullets from a word processor', '•\tuno - one\n•\tdos - two'],
-    ['a numbered Markdown list', '1. **uno**: one\n2. **dos:** two'],
-    ['Q and A labels', 'Q: uno\nA: one\n\nQ: dos\nA: two'],
-    ['labels below a title', 'Week 3\n\nFront: uno\nBack: one\nFront: dos\nBack: two'],
-    ['each side on its own line', 'uno\none\n\ndos\ntwo\n'],
     ['multiple-choice options', 'Question,A,B,Correct answer\nuno,x,one,one\ndos,y,two,two'],
     ['a stray NUL', 'u\0no,one\ndos,two'],
   ])('reads a file with %s', (_, text) => {
@@ -110,6 +105,10 @@ describe('headers and columns', () => {
 
   it('keeps numbers as fronts when there are two columns', () => {
     expect(parsePairs('1,uno\n2,dos')).toEqual(['1→uno', '2→dos']);
+  });
+
+  it('keeps consecutive years as fronts', () => {
+    expect(parsePairs('1914,Marne,war\n1915,Ypres,war')).toEqual(['1914→Marne', '1915→Ypres']);
   });
 
   it('does not replace an empty answer column with another column', () => {
@@ -162,6 +161,10 @@ describe('unquoted text', () => {
     ['"To be" speech\tHamlet\nb\tc', ['"To be" speech→Hamlet', 'b→c']],
     ['"Carpe diem"\tseize the day', ['"Carpe diem"→seize the day']],
     ['a,b, c\nd,e\nf,1,000', ['a→b, c', 'd→e', 'f→1,000']],
+    ['1. Mai - May Day\n3. Oktober - Unity Day', ['1. Mai→May Day', '3. Oktober→Unity Day']],
+    ['1066, Hastings, 7,000 men\n1415, Agincourt', ['1066→Hastings, 7,000 men', '1415→Agincourt']],
+    ['Q: a\tA: b\nQ: c\tA: d\ne\tf', ['Q: a→A: b', 'Q: c→A: d', 'e→f']],
+    ['Pets\ndog,perro\n\nSky\nsun,sol', ['dog→perro', 'sun→sol']],
     ['1. Fall - wer\n2. Fall - wessen', ['1. Fall→wer', '2. Fall→wessen']],
     ['a,"b\n- c: d\n- e: f\n- g: h"', ['a→b\n- c: d\n- e: f\n- g: h']],
     ['Q: a\tb\nc\td', ['Q: a→b', 'c→d']],
@@ -183,6 +186,11 @@ describe('unquoted text', () => {
       ],
       cardLines: [1, 4],
     });
+  });
+
+  it('reads each side from its own line with the chosen separators', () => {
+    const options = { separator: '\n', rowSeparator: '\n\n' };
+    expect(parsePairs('uno\none\n\ndos\ntwo\n', options)).toEqual(['uno→one', 'dos→two']);
   });
 
   it('keeps quote marks as text when hasQuoting is false', () => {

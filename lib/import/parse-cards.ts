@@ -2,9 +2,9 @@ import { buildCards } from './build-cards';
 import { type Directives, readDirectives } from './directives';
 import { BASIC_NOTE_TYPE } from './format-deck';
 import { ImportError } from './import-error';
+import { joinExtraLines } from './join-extra-lines';
 import { detectLayout, getCell, joinFreeText, type Layout } from './layout';
 import { MAX_IMPORT_CARDS } from './limits';
-import { joinExtraLines } from './notes';
 import { hasLiteralQuotes, spansCardLines } from './quotes';
 import { isBlankRow, readRowBatches } from './read-rows';
 import { DEFAULT_ENCODING, readText } from './read-text';
@@ -63,7 +63,14 @@ function* parseRows(
     },
     columns: layout.columns,
     droppedMedia: { imageCount: 0, soundCount: 0 },
+    droppedText: null,
   };
+  const usedColumns = [
+    frontColumn,
+    backColumn,
+    layout.deckColumn,
+    ...directives.metadataColumns.values(),
+  ];
   const mayBeUnquoted =
     dialect.hasQuoting &&
     options.hasQuoting === undefined &&
@@ -78,6 +85,13 @@ function* parseRows(
     if (reason === 'empty_back' && cells.length === 1 && result.cards.length > 0) {
       result.extraLineCount += 1;
     }
+  }
+
+  function countDroppedText(line: number, cells: string[]): void {
+    const text = cells.find((cell, index) => !usedColumns.includes(index + 1) && cell.trim());
+    if (text === undefined) return;
+    result.droppedText ??= { rowCount: 0, line, excerpt: text.trim().slice(0, MAX_EXCERPT_LENGTH) };
+    result.droppedText.rowCount += 1;
   }
 
   function addCards(row: Row): void {
@@ -104,6 +118,7 @@ function* parseRows(
     if (result.cards.length > previousCardCount) {
       result.droppedMedia.imageCount += imageCount;
       result.droppedMedia.soundCount += soundCount;
+      countDroppedText(line, cells);
     }
   }
 

@@ -3,7 +3,6 @@ import Papa from 'papaparse';
 import { countLineBreaks } from './count-line-breaks';
 import type { Directives } from './directives';
 import { ImportError } from './import-error';
-import { splitUnquotedRow } from './notes';
 import type { Dialect, Row, RowBatch } from './types';
 
 type Position = { offset: number; line: number; rowIndex: number };
@@ -11,6 +10,8 @@ type Position = { offset: number; line: number; rowIndex: number };
 const BATCH_LENGTH = 16_384;
 /** The height of an Excel sheet, all of whose blank rows can end up in a CSV file. */
 const MAX_ROW_COUNT = 1_048_576;
+const DASH_PATTERN = /\s[-–—]\s/;
+const MARKDOWN_RULE_PATTERN = /^\s*(?::?-{2,}:?\s*)?$/;
 
 function findEnd(text: string, separator: string, offset: number): number {
   const index = text.indexOf(separator, offset);
@@ -49,6 +50,15 @@ function readQuotedRows(
   return rows;
 }
 
+/** Word processors turn only some hyphens into dashes, so one spaced dash stands for any other. */
+function splitUnquotedRow(text: string, separator: string): string[] {
+  const isOtherDash = DASH_PATTERN.test(separator) && !text.includes(separator);
+  const dash = isOtherDash ? DASH_PATTERN.exec(text)?.[0] : undefined;
+  if (dash === undefined) return text.split(separator);
+  const dashIndex = text.indexOf(dash);
+  return [text.slice(0, dashIndex), text.slice(dashIndex + dash.length)];
+}
+
 /** Reads the rows that start in the next `length` characters and advances `position` past them. */
 function readUnquotedRows(
   { body, isAnki }: Directives,
@@ -79,9 +89,6 @@ function readUnquotedRows(
 
 export function* readRowBatches(directives: Directives, dialect: Dialect): Generator<RowBatch> {
   const position: Position = { offset: 0, line: directives.lineCount + 1, rowIndex: 0 };
-  // A label such as `Q:` that separates rows also precedes the first one.
-  const label = dialect.rowSeparator.startsWith('\n') ? dialect.rowSeparator.trim() : '';
-  if (directives.body.startsWith(label)) position.offset = label.length;
   let length = BATCH_LENGTH;
   while (position.offset < directives.body.length) {
     const rows = dialect.hasQuoting
@@ -96,6 +103,6 @@ export function* readRowBatches(directives: Directives, dialect: Dialect): Gener
 
 /** The `|---|---|` row below a Markdown table's header holds no content either. */
 export function isBlankRow({ cells }: Row): boolean {
-  const isMarkdownRule = cells[0] === '' && cells.every((cell) => /^[\s:-]*$/.test(cell));
+  const isMarkdownRule = cells[0] === '' && cells.every((cell) => MARKDOWN_RULE_PATTERN.test(cell));
   return isMarkdownRule || cells.every((cell) => cell.trim() === '');
 }

@@ -2,7 +2,6 @@ import { MAX_CARD_SIDE_LENGTH } from '@/lib/cards/card';
 
 import type { Directives } from './directives';
 import { ImportError } from './import-error';
-import { detectLabelledDialect, isPairOfLines } from './notes';
 import { hasOnlyQuotations, QUOTED_FIELD_PATTERN } from './quotes';
 import type { Dialect, ParseOptions } from './types';
 
@@ -28,7 +27,6 @@ const TYPED_SEPARATORS = [
 ];
 const CLOZE_MARKER_PATTERN = /\{\{c\d[^{}"\n]*\}\}/g;
 const LINK_PATTERN = /^\s*https?:\/\/[^\s,;|]+\s*$/;
-const MIN_LINE_PAIR_SHARE = 0.75;
 const SAMPLE_LENGTH = 32_768;
 const SAMPLE_LINE_COUNT = 200;
 /** A lone line with more cells than this holds many cards, not one card with extra columns. */
@@ -116,24 +114,17 @@ function holdsManyCards(line: string, separator: string): boolean {
   return isTooLong || line.split(separator).length > MAX_SINGLE_LINE_CELLS;
 }
 
-/** Detects typed notes in which one card takes several lines. */
-function detectMultilineDialect(text: string): Dialect | undefined {
-  const blocks = sampleRows(text, '\n\n');
-  const hasLinePairs =
-    blocks.length > 1 && blocks.filter(isPairOfLines).length > blocks.length * MIN_LINE_PAIR_SHARE;
-  return (
-    detectLabelledDialect(sampleRows(text, '\n')) ??
-    (hasLinePairs ? { separator: '\n', rowSeparator: '\n\n', hasQuoting: false } : undefined)
-  );
+/** In alternating `Q: …` and `A: …` lines, the colon follows a label instead of a front. */
+function splitsOffLabels(rows: string[], separator: string): boolean {
+  const fronts = rows
+    .filter((row) => row.includes(separator))
+    .map((row) => row.split(separator)[0]);
+  return separator.includes(':') && new Set(fronts).size <= fronts.length / 2;
 }
 
 export function detectDialect(directives: Directives, options: ParseOptions): Dialect {
   const { body, isAnki } = directives;
   if (LINK_PATTERN.test(body)) throw new ImportError({ code: 'link' });
-  const isUndeclared = directives.lineCount === 0 && !options.separator && !options.rowSeparator;
-  const multilineDialect = isUndeclared ? detectMultilineDialect(body) : undefined;
-  if (multilineDialect) return multilineDialect;
-
   const chosenSeparator = unescapeSeparator(options.separator);
   const rowSeparator =
     unescapeSeparator(options.rowSeparator) ??
@@ -147,9 +138,9 @@ export function detectDialect(directives: Directives, options: ParseOptions): Di
   const separator = chosenSeparator ?? declaredSeparator ?? detectSeparator(rows);
   const isGuessed = !chosenSeparator && !declaredSeparator;
   const [firstRow = ''] = rows;
-  if (isGuessed && rows.length === 1 && holdsManyCards(firstRow, separator)) {
-    throw new ImportError({ code: 'unknown_separator' });
-  }
+  const isUnlikely =
+    rows.length === 1 ? holdsManyCards(firstRow, separator) : splitsOffLabels(rows, separator);
+  if (isGuessed && isUnlikely) throw new ImportError({ code: 'unknown_separator' });
 
   const supportsQuoting = rowSeparator === '\n' && !/["\n]/.test(separator);
   const usesQuoting =

@@ -42,6 +42,9 @@ export type ColumnPreview = { name: string | null; sample: string };
 
 export type MediaCounts = { imageCount: number; soundCount: number };
 
+/** The rows with text in unused columns; `line` and `excerpt` describe the first of them. */
+export type DroppedText = { rowCount: number; line: number; excerpt: string };
+
 export type ParseResult = {
   cards: CardSides[];
   /** Parallel to `cards`. */
@@ -59,4 +62,6 @@ export type ParseResult = {
   columns: ColumnPreview[];
   /** Media references removed from the rows that produced cards. */
   droppedMedia: MediaCounts;
+  /** Null when the rows that produced cards have no other text. */
+  droppedText: DroppedText | null;
 };

@@ -29,7 +29,10 @@ export type PreviewSettings = {
 };
 
 export type ImportPreview = CardSelection &
-  Pick<ParseResult, 'appliedOptions' | 'columns' | 'droppedMedia' | 'extraLineCount'> & {
+  Pick<
+    ParseResult,
+    'appliedOptions' | 'columns' | 'droppedMedia' | 'droppedText' | 'extraLineCount'
+  > & {
     sourceDecks: SourceDeck[];
   };
 
@@ -93,13 +96,14 @@ export async function previewImport(
       signal,
       onProgress: (progress) => onProgress?.(PARSE_SHARE + progress * (1 - PARSE_SHARE)),
     });
-    const { appliedOptions, columns, droppedMedia, extraLineCount } = result;
+    const { appliedOptions, columns, droppedMedia, droppedText, extraLineCount } = result;
     const sourceDecks = listSourceDecks(result);
     const preview = {
       ...selection,
       appliedOptions,
       columns,
       droppedMedia,
+      droppedText,
       extraLineCount,
       sourceDecks,
     };
