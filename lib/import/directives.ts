@@ -39,7 +39,15 @@ function parseSeparator(value: string | undefined): string | undefined {
   return namedSeparator ?? [...SEPARATORS_BY_NAME.values()].find((item) => value.startsWith(item));
 }
 
-export function readDirectives(text: string): Directives {
+/** Blanks the lines of a Markdown code fence around `text`, so that line numbers stay the same. */
+function removeCodeFence(text: string): string {
+  const trimmedText = text.trimEnd();
+  if (!/^```\w*\n/.test(text) || !trimmedText.endsWith('\n```')) return text;
+  return trimmedText.slice(text.indexOf('\n'), -'```'.length);
+}
+
+export function readDirectives(source: string): Directives {
+  const text = removeCodeFence(source);
   const metadataColumns = new Map<string, number>();
   const excelMatch = EXCEL_SEPARATOR_PATTERN.exec(text);
   if (excelMatch) {
