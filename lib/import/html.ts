@@ -1,4 +1,5 @@
-import { Parser } from 'htmlparser2';
+import { decodeHTML } from 'entities/decode';
+import { type ITag, parse, SyntaxKind, walk } from 'html5parser';
 
 import type { CardSides } from '@/lib/cards/card';
 
@@ -7,6 +8,9 @@ import type { MediaCounts } from './types';
 export type SideContent = MediaCounts & { text: string };
 
 const BLOCK_TAG_PATTERN = /^(?:div|p|li|[uod]l|d[dt]|tr|table|h[1-6r]|blockquote|pre|center)$/;
+const INLINE_TAG_PATTERN = /^(?:[abisu]|span|font|em|strong|su[bp]|code|r[bpt]|t[dh]|tbody)$/;
+// The parser names comments `!--`, `!` or the empty string.
+const HIDDEN_TAG_PATTERN = /^(?:style|script|!--|!|)$/;
 const SOUND_PATTERN = /\[(?:sound|anki:play):[^[\]\n]*\]/g;
 // Markup in use, as opposed to a tag or entity that a card mentions, such as `the <br> tag`.
 const MARKUP_PATTERN =
@@ -30,13 +34,23 @@ export function detectHtml(cells: string[]): boolean {
   );
 }
 
+/** An unclosed `<stdio.h>`, or the `<b and c>` of `a<b and c>d`, is text that was not escaped. */
+function isUnescapedText({ name, attributes, body, close }: ITag): boolean {
+  if (!body || close) return false;
+  const isKnownTag = BLOCK_TAG_PATTERN.test(name) || INLINE_TAG_PATTERN.test(name);
+  return !isKnownTag || attributes.some(({ value }) => !value);
+}
+
+/** A rendered Anki back repeats the front above this rule. */
+function isAnswerRule({ name, attributes }: ITag): boolean {
+  return name === 'hr' && attributes.some(({ value }) => value?.value === 'answer');
+}
+
 function removeTags(html: string, side: keyof CardSides): SideContent {
   let content: SideContent = { text: '', imageCount: 0, soundCount: 0 };
   let isAtLineStart = true;
-  let isTextHidden = false;
 
   function appendText(text: string): void {
-    if (isTextHidden) return;
     content.text += text;
     isAtLineStart = text.endsWith('\n') || (isAtLineStart && text.trim() === '');
   }
@@ -45,25 +59,35 @@ function removeTags(html: string, side: keyof CardSides): SideContent {
     if (!isAtLineStart && BLOCK_TAG_PATTERN.test(name)) appendText('\n');
   }
 
-  new Parser({
-    ontext: appendText,
-    onopentag(name, attributes): void {
-      endBlock(name);
-      isTextHidden = name === 'style' || name === 'script';
-      if (name === 'br') appendText('\n');
-      if (name === 'td' || name === 'th') appendText(' ');
-      if (name === 'img') content.imageCount += 1;
-      if (name === 'audio' || name === 'video') content.soundCount += 1;
-      // A rendered Anki back repeats the front above this rule.
-      if (name === 'hr' && attributes.id === 'answer' && side === 'back') {
-        content = { text: '', imageCount: 0, soundCount: 0 };
+  function openTag(tag: ITag): void {
+    const { name } = tag;
+    endBlock(name);
+    if (name === 'br') appendText('\n');
+    if (name === 'td' || name === 'th') appendText(' ');
+    if (name === 'img') content.imageCount += 1;
+    if (name === 'audio' || name === 'video') content.soundCount += 1;
+    if (side === 'back' && isAnswerRule(tag)) content = { text: '', imageCount: 0, soundCount: 0 };
+  }
+
+  // Without the trailing space, `parse` throws on input that ends with `<!` or `<?`.
+  walk(parse(`${html} `), {
+    enter(node, parent): void {
+      if (node.type === SyntaxKind.Text) {
+        const isHidden = parent?.type === SyntaxKind.Tag && HIDDEN_TAG_PATTERN.test(parent.name);
+        if (!isHidden) appendText(decodeHTML(node.value));
+      } else if (node.body === null && !node.close) {
+        // No `>` follows, as in `if a<b then`.
+        appendText(decodeHTML(html.slice(node.start)));
+      } else if (isUnescapedText(node)) {
+        appendText(decodeHTML(node.open.value));
+      } else {
+        openTag(node);
       }
     },
-    onclosetag(name): void {
-      isTextHidden = false;
-      endBlock(name);
+    leave(node): void {
+      if (node.type === SyntaxKind.Tag) endBlock(node.name);
     },
-  }).end(html);
+  });
   return content;
 }
 

@@ -17,6 +17,11 @@ describe('Anki directives', () => {
     expect(cards).toEqual([{ front: 'a\nb', back: 'c' }]);
   });
 
+  it('reads directives inside a code fence', () => {
+    const { cards } = parseCardText('```\n#guid column:1\ng1\tATP\tenergy\n```');
+    expect(cards).toEqual([{ front: 'ATP', back: 'energy' }]);
+  });
+
   it('reports a comment and keeps a quoted front that starts with #', () => {
     expect(parseCardText(`${HTML_HEADER}"#if"\tmacro\n# to learn`)).toMatchObject({
       cards: [{ front: '#if', back: 'macro' }],
@@ -38,6 +43,12 @@ describe('HTML', () => {
     ['a<br><br><br><br>b', 'a\n\nb'],
     ['a&nbsp; <b>b</b> &amp;lt; &lt;i&gt;', 'a b &lt; <i>'],
     ['<style>p { color: red }</style>a', 'a'],
+    ['a<!-- note -->b', 'ab'],
+    ['&eacute;&alpha;&rArr;&#x41;', 'éα⇒A'],
+    ['if a<b then c', 'if a<b then c'],
+    ['a<b and c>d', 'a<b and c>d'],
+    ['<b>use</b> <stdio.h>', 'use <stdio.h>'],
+    ['<span class=x>a', 'a'],
     ['x<hr id=answer>a', 'a'],
   ])('converts the back %j to text', (html, back) => {
     expect(parseCardText(`${HTML_HEADER}x\t${html}`).cards).toEqual([{ front: 'x', back }]);

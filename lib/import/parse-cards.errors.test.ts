@@ -75,7 +75,7 @@ describe('refused input', () => {
 
   it('gives valid cards or an error with a message for arbitrary bytes', () => {
     const tokens = fc.constantFrom(
-      ...'a é , ; | " \t \n \r \0 # <br> <b> &#0; {{c1:: }} #html:true\n'.split(' '),
+      ...'a é , ; | " \t \n \r \0 # <br> <b> <! <? &#0; {{c1:: }} #html:true\n'.split(' '),
       ' ',
     );
     const texts = fc.string({ unit: tokens, maxLength: 40, size: 'max' });
