@@ -30,6 +30,15 @@ type Props = {
   onBack: () => void;
 };
 
+/** These options change which deck names are read, so a change clears the selection of decks. */
+const DECK_NAME_OPTIONS = [
+  'encoding',
+  'separator',
+  'rowSeparator',
+  'hasQuoting',
+  'hasHeaderRow',
+] as const;
+
 /** Chooses the page for each state between picking a source and the saved import. */
 export function ImportSteps({
   source,
@@ -65,10 +74,8 @@ export function ImportSteps({
   }
 
   function handleOptions(newOptions: ParseOptions): void {
-    // These options change how deck names are read.
-    if (newOptions.encoding !== options.encoding || newOptions.separator !== options.separator) {
+    if (DECK_NAME_OPTIONS.some((name) => newOptions[name] !== options[name]))
       setDeckNames(undefined);
-    }
     onChangeOptions(newOptions);
   }
 

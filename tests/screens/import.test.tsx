@@ -111,6 +111,16 @@ test('custom separators can be typed when none is detected', async () => {
   expect(await readPairs()).toEqual(['aqua→water', 'ignis→fire']);
 });
 
+test('the page that asks for separators has no text outside a Text component', async () => {
+  await previewText('aqua~water\nignis~fire');
+
+  const viewsWithText = screen.UNSAFE_root.findAll(
+    ({ type, children }) =>
+      String(type) === 'View' && children.some((child) => typeof child === 'string'),
+  );
+  expect(viewsWithText).toHaveLength(0);
+});
+
 test('the lines of a long answer can be joined', async () => {
   await previewText('Mitosis\tProphase\nMetaphase');
 
@@ -152,6 +162,16 @@ test('several decks can be merged', async () => {
   await pressControl('Import 2 cards');
 
   expect(await readPairs()).toEqual(['ir→go', 'sol→sun']);
+});
+
+test('turning off the header row clears the decks that it named', async () => {
+  await previewText(TWO_DECKS);
+  await pressControl('Merge 2 decks');
+
+  await pressControl(/^Format/);
+  await pressControl(/^Header row/, 'switch');
+
+  expect(screen.getByRole('button', { name: 'Preview 3 cards' })).toBeEnabled();
 });
 
 test('the decks of a file can be imported one after the other', async () => {
