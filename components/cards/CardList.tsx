@@ -5,6 +5,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { usePageLayout } from '@/components/ui/use-page-layout';
 import { useServices } from '@/context/ServicesContext';
 import { useCardPages } from '@/hooks/cards/use-cards';
+import { useNextPage } from '@/hooks/use-next-page';
 import { useOnTimestamp, useToday } from '@/hooks/use-time';
 import type { CardFilter, CardListItem } from '@/services/storage/queries/cards';
 import type { DeckWithSubject } from '@/services/storage/queries/decks';
@@ -36,16 +37,13 @@ export function CardList({ filter, decks, header, emptyState }: Props): ReactNod
   const { bottomInset } = usePageLayout();
   const today = useToday();
   const cardsQuery = useCardPages(filter);
+  const requestNextPage = useNextPage(cardsQuery);
   const checkedAt = useDueCheckTime(cardsQuery.data ?? []);
   const listRef = useRef<FlashListRef<CardListItem>>(null);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter.deckId, filter.query]);
-
-  function handleEndReached(): void {
-    if (cardsQuery.hasNextPage) void cardsQuery.fetchNextPage({ cancelRefetch: false });
-  }
 
   return (
     <QueryContent query={cardsQuery}>
@@ -70,7 +68,7 @@ export function CardList({ filter, decks, header, emptyState }: Props): ReactNod
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
-          onEndReached={handleEndReached}
+          onEndReached={requestNextPage}
           onEndReachedThreshold={2}
         />
       )}

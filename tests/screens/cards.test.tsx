@@ -1,11 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { act, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/lib/time/units';
 import { cards } from '@/services/storage/schema/cards';
 import { insertTestCard, insertTestDeck } from '@/tests/support/card-fixtures';
 import { createTestServices, type TestServices } from '@/tests/support/create-test-services';
 import { readRows } from '@/tests/support/fixtures';
-import { advanceClock, enterText, pressControl, renderApp } from '@/tests/support/render-app';
+import {
+  advanceClock,
+  enterText,
+  pressControl,
+  renderApp,
+  waitForIdle,
+} from '@/tests/support/render-app';
 
 let services: TestServices;
 
@@ -54,6 +61,29 @@ test('a card’s row changes when it falls due', async () => {
   await advanceClock(5 * MINUTE_MS);
 
   expect(queryButton(/^E1.*Due now/)).toBeOnTheScreen();
+});
+
+describe('a list of 160 cards', () => {
+  function getListProps() {
+    return screen.UNSAFE_getByType(FlashList).props;
+  }
+
+  beforeEach(async () => {
+    services = await createTestServices();
+    const deckId = await insertTestDeck(services);
+    for (let index = 0; index < 160; index += 1) await insertTestCard(services, deckId, `${index}`);
+    await renderApp(services, '/search');
+  });
+
+  test('loads its next page although a refresh starts at the same time', async () => {
+    await act(async () => {
+      getListProps().onEndReached();
+      services.lifecycle.setForeground(true);
+    });
+    await waitForIdle();
+
+    expect(getListProps().data).toHaveLength(100);
+  });
 });
 
 test('a renamed deck shows its new name', async () => {
