@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openEmptyApp, pressControl, test } from '@/e2e/support/test';
+import { expect, openApp, openEmptyApp, pressControl, test } from '@/e2e/support/test';
 
 async function startReviewOfNewCard(page: Page, back: string) {
   await openEmptyApp(page, '/cards');
@@ -42,4 +42,15 @@ test('the grades stay on screen below a long answer', async ({ page }) => {
   await pressControl(page, 'Show answer');
 
   await expect(page.getByRole('button', { name: 'Good, 1 day' })).toBeInViewport({ ratio: 1 });
+});
+
+test('saving a card without a back moves the focus to that field', async ({ page }) => {
+  await openApp(page, '/cards?data=sample');
+  await pressControl(page, /^Mechanisms/);
+  await pressControl(page, 'Add card');
+  await page.getByLabel('Front', { exact: true }).fill('Acid');
+
+  await pressControl(page, 'Save');
+
+  await expect(page.getByRole('textbox', { name: 'Back' })).toBeFocused();
 });

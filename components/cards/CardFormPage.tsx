@@ -17,7 +17,7 @@ import { type EditableCard, useCardForm } from '@/hooks/cards/use-card-form';
 import { useDecks } from '@/hooks/cards/use-decks';
 import { useDeleteCard } from '@/hooks/cards/use-delete-card';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { MAX_CARD_SIDE_LENGTH } from '@/lib/cards/card';
+import { type CardSides, MAX_CARD_SIDE_LENGTH } from '@/lib/cards/card';
 
 import { DeckPickerSheet } from './DeckPickerSheet';
 import { DeckTile } from './DeckTile';
@@ -33,12 +33,23 @@ export function CardFormPage({ card }: Props): ReactNode {
   const deck = useDecks().data?.find(({ id }) => id === fields.deckId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const frontRef = useRef<TextInput>(null);
+  const backRef = useRef<TextInput>(null);
   const cardId = card.id;
   const isNew = cardId === undefined;
 
   function closeForm(): void {
     releaseGuard();
     goBack();
+  }
+
+  function focusSide(side: keyof CardSides): void {
+    (side === 'front' ? frontRef : backRef).current?.focus();
+  }
+
+  function handleSave(onSaved: () => void): void {
+    const invalidSide = submitForm(onSaved);
+    // Focus scrolls to the field, whose error can be behind the keyboard or below a long front.
+    if (invalidSide) focusSide(invalidSide);
   }
 
   const deleteCard = useDeleteCard(closeForm);
@@ -58,11 +69,11 @@ export function CardFormPage({ card }: Props): ReactNode {
             <ActionButton
               label="Save and add another"
               variant="secondary"
-              onPress={() => submitForm(() => frontRef.current?.focus())}
+              onPress={() => handleSave(() => focusSide('front'))}
               style={styles.wideButton}
             />
           )}
-          <ActionButton label="Save" onPress={() => submitForm(closeForm)} style={styles.button} />
+          <ActionButton label="Save" onPress={() => handleSave(closeForm)} style={styles.button} />
         </View>
       }
     >
@@ -85,6 +96,7 @@ export function CardFormPage({ card }: Props): ReactNode {
       )}
       <TextField
         {...sideProps}
+        ref={backRef}
         label="Back"
         placeholder="The answer"
         value={fields.back}

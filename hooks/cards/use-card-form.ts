@@ -21,8 +21,8 @@ type CardForm = {
   duplicate: CardSides | null;
   hasChanges: boolean;
   updateFields: (changes: Partial<CardFormFields>) => void;
-  /** Saves the card if it is valid, then empties a new card's sides and calls `onSaved`. */
-  submitForm: (onSaved: () => void) => void;
+  /** Returns the first invalid side, or saves, empties a new card's sides and calls `onSaved`. */
+  submitForm: (onSaved: () => void) => keyof CardSides | null;
 };
 
 function useDuplicateCard({ id, deckId, front }: EditableCard): CardSides | null {
@@ -66,9 +66,12 @@ export function useCardForm(card: EditableCard): CardForm {
     },
   );
 
-  function submitForm(onSaved: () => void): void {
+  function submitForm(onSaved: () => void): keyof CardSides | null {
     setWasSubmitted(true);
-    if (errors.front === null && errors.back === null) saveMutation.mutate(onSaved);
+    if (errors.front !== null) return 'front';
+    if (errors.back !== null) return 'back';
+    saveMutation.mutate(onSaved);
+    return null;
   }
 
   function getVisibleError(side: keyof CardSides): string | null {
