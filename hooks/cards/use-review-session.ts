@@ -4,11 +4,10 @@ import { useId } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useDataMutation } from '@/hooks/use-data-mutation';
-import { useOnForeground, useOnTimestamp, useToday } from '@/hooks/use-time';
+import { useOnDateCheck, useOnTimestamp } from '@/hooks/use-time';
 import type { CardScope } from '@/lib/cards/card';
 import type { ReviewSession } from '@/lib/cards/review-session';
 import type { Grade } from '@/lib/cards/schedule-card';
-import { addCalendarDays, toTimestamp } from '@/lib/time/local-date';
 import type { Services } from '@/services/types';
 import {
   gradeCard,
@@ -34,7 +33,6 @@ export function useReviewSession(scope: CardScope): ReviewControls {
   const services = useServices();
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
-  const today = useToday();
   // Not a data query: each command returns the next session, so a grade causes no recount.
   const queryKey = [REVIEW_QUERY_PREFIX, useId(), scope];
 
@@ -70,9 +68,8 @@ export function useReviewSession(scope: CardScope): ReviewControls {
     void sessionQuery.refetch();
   }
 
-  useOnForeground(refreshSession);
+  useOnDateCheck(refreshSession);
   useOnTimestamp(sessionQuery.data?.nextDueAt ?? null, refreshSession);
-  useOnTimestamp(toTimestamp(addCalendarDays(today, 1)), refreshSession);
 
   return {
     sessionQuery,
