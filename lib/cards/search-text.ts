@@ -53,8 +53,10 @@ export function createCardSearchText(front: string, back: string): string {
 
 // Bounds the size of the SQL expression when a whole page of text is pasted.
 const MAX_TERM_COUNT = 32;
+// A longer word becomes several terms: SQLite rejects a pattern of more than 50,000 bytes.
+const TERM_PATTERN = /[^\s\0]{1,1000}/gu;
 
 /** The folded words of `query`. A card matches when its search text contains all of them. */
 export function parseSearchTerms(query: string): string[] {
-  return (foldSearchText(query).match(/[^\s\0]+/g) ?? []).slice(0, MAX_TERM_COUNT);
+  return (foldSearchText(query).match(TERM_PATTERN) ?? []).slice(0, MAX_TERM_COUNT);
 }

@@ -45,11 +45,20 @@ test('search matches every word, on either side, in any order', async () => {
   expect(await searchFronts('SUMMER ete')).toEqual(['Été']);
 });
 
-test.each(['%', '_', "'", '"', '<b>', '\\'])('search treats %s as text', async (symbol) => {
-  await insertTestCard(services, deckId, `a${symbol}b`);
-  await insertTestCard(services, deckId, 'axb');
+test.each(['%', '_', "'", '"', '<b>', '\\', '*', '?', '[', ']', '[x]'])(
+  'search treats %s as text',
+  async (symbol) => {
+    await insertTestCard(services, deckId, `a${symbol}b`);
+    await insertTestCard(services, deckId, 'axb');
 
-  expect(await searchFronts(symbol)).toEqual([`a${symbol}b`]);
+    expect(await searchFronts(symbol)).toEqual([`a${symbol}b`]);
+  },
+);
+
+test('a pasted word of 20,000 characters finds no card', async () => {
+  await insertTestCard(services, deckId, '語');
+
+  expect(await searchFronts('語'.repeat(20_000))).toEqual([]);
 });
 
 test('search within a deck leaves out other decks', async () => {
