@@ -9,7 +9,7 @@ import { subjects } from '@/services/storage/schema/subjects';
 
 import { selectCardCount, selectFirstDueAt } from './decks';
 
-// Every query here starts from `decks` and seeks `cards_by_due`.
+// A scoped query starts from `decks` and seeks `cards_by_due`. The forecast seeks `cards_by_time`.
 
 export type CardQueue = { scope: CardScope; earlyReview?: EarlyReview | null };
 export type ForecastDay = { date: LocalDate; cardCount: number };
@@ -36,39 +36,34 @@ function matchDueBetween(startTime: number, endTime: number): SQL {
   return between(cards.dueAt, startTime, endTime - 1);
 }
 
-/** Returns one count for each condition, from a single pass over the decks. */
 async function countCards(
   connection: Connection,
   scope: CardScope,
-  conditions: (SQL | undefined)[],
-): Promise<number[]> {
-  const totals = conditions.map((condition) => sql`total(${selectCardCount(condition)})`);
-  const [counts = []] = await connection.values<number[]>(
-    sql`select ${sql.join(totals, sql`, `)} from ${decks} where ${matchScope(scope) ?? sql`true`}`,
-  );
-  return counts;
+  condition: SQL | undefined,
+): Promise<number> {
+  const [row] = await connection
+    .select({ cardCount: sql<number>`total(${selectCardCount(condition)})` })
+    .from(decks)
+    .where(matchScope(scope));
+  return row?.cardCount ?? 0;
 }
 
-export async function countQueuedCards(
+export function countQueuedCards(
   connection: Connection,
   queue: CardQueue,
   now: number,
 ): Promise<number> {
-  const [cardCount = 0] = await countCards(connection, queue.scope, [matchQueued(queue, now)]);
-  return cardCount;
+  return countCards(connection, queue.scope, matchQueued(queue, now));
 }
 
 /** Counts the cards that fall due from `startTime` up to, but excluding, `endTime`. */
-export async function countCardsDueBetween(
+export function countCardsDueBetween(
   connection: Connection,
   scope: CardScope,
   startTime: number,
   endTime: number,
 ): Promise<number> {
-  const [cardCount = 0] = await countCards(connection, scope, [
-    matchDueBetween(startTime, endTime),
-  ]);
-  return cardCount;
+  return countCards(connection, scope, matchDueBetween(startTime, endTime));
 }
 
 /** The earliest `dueAt` after `now`. */
@@ -151,15 +146,12 @@ export async function findNextCard(
 /** The cards due on each of the next seven calendar days. Today includes overdue cards. */
 export async function readForecast(connection: Connection, now: number): Promise<ForecastDay[]> {
   const today = toLocalDate(now);
-  const dates = Array.from({ length: FORECAST_DAY_COUNT }, (_, index) =>
-    addCalendarDays(today, index),
-  );
-  const conditions = dates.map((date) =>
-    matchDueBetween(
-      date === today ? Number.MIN_SAFE_INTEGER : toTimestamp(date),
-      toTimestamp(addCalendarDays(date, 1)),
-    ),
-  );
-  const counts = await countCards(connection, {}, conditions);
-  return dates.map((date, index) => ({ date, cardCount: counts[index] ?? 0 }));
+  const forecast: ForecastDay[] = [];
+  for (let dayIndex = 0; dayIndex < FORECAST_DAY_COUNT; dayIndex += 1) {
+    const date = addCalendarDays(today, dayIndex);
+    const startTime = dayIndex === 0 ? Number.MIN_SAFE_INTEGER : toTimestamp(date);
+    const isDueOnDate = matchDueBetween(startTime, toTimestamp(addCalendarDays(date, 1)));
+    forecast.push({ date, cardCount: await connection.$count(cards, isDueOnDate) });
+  }
+  return forecast;
 }

@@ -45,6 +45,7 @@ export const cards = sqliteTable(
   (table) => [
     index('cards_by_deck').on(table.deckId),
     index('cards_by_due').on(table.deckId, table.stage, table.dueAt),
+    index('cards_by_time').on(table.dueAt),
   ],
 );
 
