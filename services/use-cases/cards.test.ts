@@ -91,6 +91,14 @@ test('deleting a deck deletes its cards and their review logs', async () => {
   expect(await readRows(services, reviewLogs)).toEqual([]);
 });
 
+test('deleting a deck keeps the review logs of other decks', async () => {
+  await insertReviewedCard();
+
+  await deleteDeck(services, await insertTestDeck(services, 'Other'));
+
+  expect(await readRows(services, reviewLogs)).toHaveLength(1);
+});
+
 test('a free user cannot save a fourth deck', async () => {
   await insertTestDeck(services, 'Second');
   await insertTestDeck(services, 'Third');

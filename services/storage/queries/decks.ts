@@ -4,7 +4,7 @@ import { CARD_STAGES, type CardScope, type CardStage } from '@/lib/cards/card';
 import { ALL_DECKS_LABEL, type DeckFields } from '@/lib/cards/deck';
 import type { SubjectFields } from '@/lib/subjects/subject';
 import type { Connection } from '@/services/interfaces/database';
-import { cards, type Deck, decks } from '@/services/storage/schema/cards';
+import { cards, type Deck, decks, reviewLogs } from '@/services/storage/schema/cards';
 import { subjects } from '@/services/storage/schema/subjects';
 
 export type DeckWithSubject = DeckFields & { id: string; subject: SubjectFields | null };
@@ -45,6 +45,18 @@ export function selectFirstDueAt(condition?: SQL, stages?: CardStage[]): SQL<num
   return sql`(select min(${cards.dueAt}) from ${cards} where ${matchDeckCards(condition, stages)})`;
 }
 
+function mapStages<Value>(getValue: (stage: CardStage) => Value): Record<CardStage, Value> {
+  return { learned: getValue('learned'), learning: getValue('learning'), new: getValue('new') };
+}
+
+function selectStageCounts(condition: SQL): Record<CardStage, SQL<number>> {
+  return mapStages((stage) => selectCardCount(condition, [stage]));
+}
+
+function sumStageCounts(counts: Record<CardStage, number>): number {
+  return counts.learned + counts.learning + counts.new;
+}
+
 /** All decks, oldest first. */
 export function listDecks(connection: Connection): Promise<DeckWithSubject[]> {
   return connection
@@ -60,24 +72,24 @@ export async function listDeckSummaries(
   now: number,
   deckId?: string,
 ): Promise<DeckSummary[]> {
+  const isDueLater = gt(cards.dueAt, now);
   const rows = await connection
     .select({
       ...DECK_COLUMNS,
-      stageCounts: {
-        learned: selectCardCount(undefined, ['learned']),
-        learning: selectCardCount(undefined, ['learning']),
-        new: selectCardCount(undefined, ['new']),
-      },
-      dueCount: selectCardCount(lte(cards.dueAt, now)),
-      nextDueAt: selectFirstDueAt(gt(cards.dueAt, now)),
+      // The two ranges are disjoint, so each card is counted once however many are due.
+      due: selectStageCounts(lte(cards.dueAt, now)),
+      later: selectStageCounts(isDueLater),
+      nextDueAt: selectFirstDueAt(isDueLater),
     })
     .from(decks)
     .leftJoin(subjects, eq(subjects.id, decks.subjectId))
     .where(deckId === undefined ? undefined : eq(decks.id, deckId))
     .orderBy(asc(decks.createdAt));
-  return rows.map((row) => ({
-    ...row,
-    cardCount: CARD_STAGES.reduce((sum, stage) => sum + row.stageCounts[stage], 0),
+  return rows.map(({ due, later, ...deck }) => ({
+    ...deck,
+    cardCount: sumStageCounts(due) + sumStageCounts(later),
+    stageCounts: mapStages((stage) => due[stage] + later[stage]),
+    dueCount: sumStageCounts(due),
   }));
 }
 
@@ -113,7 +125,10 @@ export async function updateDeck(
   await connection.update(decks).set(fields).where(eq(decks.id, deckId));
 }
 
-/** Foreign keys delete its cards and their review logs. */
+/** Also deletes its cards and their review logs. */
 export async function deleteDeckRow(connection: Connection, deckId: string): Promise<void> {
+  // One statement visits the logs in storage order; the cascade would visit them card by card.
+  const cardIds = connection.select({ id: cards.id }).from(cards).where(eq(cards.deckId, deckId));
+  await connection.delete(reviewLogs).where(inArray(reviewLogs.cardId, cardIds));
   await connection.delete(decks).where(eq(decks.id, deckId));
 }
