@@ -26,6 +26,7 @@ CREATE TABLE `cards` (
 CREATE UNIQUE INDEX `cards_id_unique` ON `cards` (`id`);--> statement-breakpoint
 CREATE INDEX `cards_by_deck` ON `cards` (`deck_id`);--> statement-breakpoint
 CREATE INDEX `cards_by_due` ON `cards` (`deck_id`,`stage`,`due_at`);--> statement-breakpoint
+CREATE INDEX `cards_by_time` ON `cards` (`due_at`);--> statement-breakpoint
 CREATE TABLE `decks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
