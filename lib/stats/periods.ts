@@ -4,6 +4,8 @@ import {
   countDaysBetween,
   type LocalDate,
   toDayNumber,
+  toLocalDate,
+  toTimestamp,
 } from '@/lib/time/local-date';
 
 export const STATS_PERIODS = ['day', 'week', 'month'] as const;
@@ -21,8 +23,8 @@ export type PeriodSelection = {
   firstWeekday: number;
 };
 
-/** A range whose `endDate` counts only sessions that started in or before `endHour`. */
-export type ComparisonRange = DateRange & { endHour: number };
+/** On `endDate`, only sessions that ended by the timestamp `cutoffAt` count; all if it is null. */
+export type ComparisonRange = DateRange & { cutoffAt: number | null };
 
 export const HOURS_PER_DAY = 24;
 
@@ -61,17 +63,16 @@ export function getPeriodRange(
 }
 
 /** The previous period; for a period in progress, only as much of it as has elapsed in this one. */
-export function getComparisonRange(
-  selection: PeriodSelection,
-  today: LocalDate,
-  currentHour: number,
-): ComparisonRange {
+export function getComparisonRange(selection: PeriodSelection, now: number): ComparisonRange {
+  const today = toLocalDate(now);
   const previous = getPeriodRange({ ...selection, offset: selection.offset + 1 }, today);
   const elapsedDayCount = countDaysBetween(getPeriodRange(selection, today).startDate, today);
   const endDate = addCalendarDays(previous.startDate, elapsedDayCount);
-  return selection.offset === 0 && endDate <= previous.endDate
-    ? { startDate: previous.startDate, endDate, endHour: currentHour }
-    : { ...previous, endHour: HOURS_PER_DAY - 1 };
+  if (selection.offset > 0 || endDate > previous.endDate) return { ...previous, cutoffAt: null };
+  const time = new Date(now);
+  // The last millisecond of the current minute, as the wall clock showed it on `endDate`.
+  const cutoffAt = toTimestamp(endDate, time.getHours(), time.getMinutes() + 1) - 1;
+  return { startDate: previous.startDate, endDate, cutoffAt };
 }
 
 export function listDates({ startDate, endDate }: DateRange): LocalDate[] {

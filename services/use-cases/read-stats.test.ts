@@ -75,7 +75,7 @@ describe('days', () => {
   });
 });
 
-test('the comparison stops at the same weekday and hour of the previous week', async () => {
+test('the comparison stops at the same weekday and time of the previous week', async () => {
   const services = await createTestServices({ now: '2027-02-03T10:30' });
   await insertSessions(services, [
     '2027-01-25T22:00',
@@ -85,6 +85,16 @@ test('the comparison stops at the same weekday and hour of the previous week', a
   ]);
 
   expect(await readStats(services, 'week')).toMatchObject({ previousMinutes: 50 });
+});
+
+test.each([
+  ['had not started', '2027-02-02T10:50'],
+  ['was still running', '2027-02-02T09:55'],
+])('the comparison leaves out a session that %s at this time yesterday', async (_, startTime) => {
+  const services = await createTestServices({ now: '2027-02-03T10:05' });
+  await insertSession(services, startTime);
+
+  expect(await readStats(services, 'day')).toMatchObject({ previousMinutes: 0 });
 });
 
 test('every review in the period except Again counts as remembered', async () => {

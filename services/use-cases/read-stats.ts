@@ -88,11 +88,10 @@ export async function readPeriodStats(
 ): Promise<PeriodStats | null> {
   const chart = await readPeriodChart(connection, selection, now);
   if (chart === null) return null;
-  const comparisonRange = getComparisonRange(selection, chart.today, new Date(now).getHours());
   return {
     ...chart,
     ...(await getReviewTotals(connection, chart.range)),
-    previousMinutes: await sumComparisonMinutes(connection, comparisonRange),
+    previousMinutes: await sumComparisonMinutes(connection, getComparisonRange(selection, now)),
   };
 }
 

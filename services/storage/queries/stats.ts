@@ -1,4 +1,4 @@
-import { and, between, count, desc, eq, gte, lt, min, type SQL, sql } from 'drizzle-orm';
+import { and, between, count, desc, eq, gte, lt, lte, min, or, type SQL, sql } from 'drizzle-orm';
 
 import type { WeekdayHourTotal } from '@/lib/stats/hour-heatmap';
 import type { BarSubjectTotal } from '@/lib/stats/period-summary';
@@ -44,8 +44,11 @@ export async function sumComparisonMinutes(
   connection: Connection,
   range: ComparisonRange,
 ): Promise<number> {
-  const isBeforeEnd = sql`(${sessions.localDate}, ${sessions.localHour}) <= (${range.endDate}, ${range.endHour})`;
-  return (await getSessionTotals(connection, and(matchRange(range), isBeforeEnd))).totalMinutes;
+  const isBeforeCutoff =
+    range.cutoffAt === null
+      ? undefined
+      : or(lt(sessions.localDate, range.endDate), lte(sessions.endedAt, range.cutoffAt));
+  return (await getSessionTotals(connection, and(matchRange(range), isBeforeCutoff))).totalMinutes;
 }
 
 export function listWeekdayHourTotals(
