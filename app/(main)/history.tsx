@@ -14,7 +14,7 @@ import { useNextPage } from '@/hooks/use-next-page';
 import type { Session } from '@/services/storage/schema/sessions';
 
 export default function HistoryRoute(): ReactNode {
-  const subjects = useSubjects().data ?? [];
+  const subjectsQuery = useSubjects();
   const daysQuery = useHistoryDays();
   const requestNextPage = useNextPage(daysQuery);
   const [sheet, setSheet] = useState<{ session: Session; isOpen: boolean } | null>(null);
@@ -32,12 +32,16 @@ export default function HistoryRoute(): ReactNode {
               <ActionButton label="Start focusing" onPress={() => router.dismissTo('/')} />
             </EmptyState>
           ) : (
-            <HistoryList
-              days={days}
-              subjects={subjects}
-              onSessionPress={(session) => setSheet({ session, isOpen: true })}
-              onEndReached={requestNextPage}
-            />
+            <QueryContent query={subjectsQuery}>
+              {(subjects) => (
+                <HistoryList
+                  days={days}
+                  subjects={subjects}
+                  onSessionPress={(session) => setSheet({ session, isOpen: true })}
+                  onEndReached={requestNextPage}
+                />
+              )}
+            </QueryContent>
           )
         }
       </QueryContent>

@@ -23,17 +23,20 @@ export default function ShareRoute(): ReactNode {
   const [requestedPeriod, setRequestedPeriod] = useState(
     STATS_PERIODS.find((option) => option === periodParameter) ?? 'week',
   );
+  const [fallbackPeriod, setFallbackPeriod] = useState<StatsPeriod>('week');
   const [template, setTemplate] = useState(SHARE_TEMPLATES[0]);
   const cardRef = useRef<View>(null);
   const isPremium = useIsPremium();
   // The request is kept, so the card shows the month as soon as a purchase unlocks it.
-  const period = canViewStatsPeriod(isPremium, requestedPeriod) ? requestedPeriod : 'week';
+  const period = canViewStatsPeriod(isPremium, requestedPeriod) ? requestedPeriod : fallbackPeriod;
   const summaryQuery = useShareSummary(period);
   const sharing = useDataMutation(shareCard, { failureMessage: 'Couldn’t share the card.' });
 
   function handlePeriodChange(newPeriod: StatsPeriod): void {
     setRequestedPeriod(newPeriod);
-    if (!canViewStatsPeriod(isPremium, newPeriod)) openPaywall('stats');
+    if (canViewStatsPeriod(isPremium, newPeriod)) return;
+    setFallbackPeriod(period);
+    openPaywall('stats');
   }
 
   function handleShare(): void {

@@ -15,7 +15,6 @@ export function CardFigures({ summary }: TemplateProps): ReactNode {
             size={fitFontSize(value, 18, 12)}
             weight="bold"
             tracking={-0.015}
-
             style={styles.value}
           >
             {value}

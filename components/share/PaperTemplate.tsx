@@ -47,7 +47,6 @@ export function PaperTemplate({ summary }: TemplateProps): ReactNode {
             size={fitFontSize(value, 23, 14)}
             weight="serif"
             color={INK_COLOR}
-
             style={styles.value}
           >
             {value}

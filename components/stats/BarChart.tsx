@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { useColors } from '@/context/ThemeContext';
 import type { BarLabel } from '@/lib/stats/bar-labels';
 import { calculateAxisTicks } from '@/lib/stats/chart-geometry';
@@ -54,6 +55,14 @@ export function BarChart({
 
   function createLinePath(minutes: number): string {
     return `M0 ${getY(minutes)}H${plot.width}`;
+  }
+
+  /** A slot narrower than `MIN_TOUCH_SIZE` extends over each adjacent slot that has no bar. */
+  function getTargetBounds(index: number): { left: number; width: number } {
+    const margin = Math.min(Math.max((MIN_TOUCH_SIZE - slotWidth) / 2, 0), slotWidth);
+    const leftMargin = bars[index - 1]?.minutes === 0 ? margin : 0;
+    const rightMargin = bars[index + 1]?.minutes === 0 ? margin : 0;
+    return { left: index * slotWidth - leftMargin, width: leftMargin + slotWidth + rightMargin };
   }
 
   const gridTicks = [0, ...ticks.filter((tick) => tick !== goalMinutes)];
@@ -115,14 +124,15 @@ export function BarChart({
       )}
       {bars.map(
         (bar, index) =>
-          bar.minutes > 0 && (
+          // A selected bar can become empty, at midnight or after a deletion, and must still clear.
+          (bar.minutes > 0 || index === selectedIndex) && (
             <Pressable
               key={index}
               role="checkbox"
               aria-label={describeBar(labels[index]?.title, bar)}
               aria-checked={index === selectedIndex}
               onPress={() => onBarPress(index)}
-              style={[styles.target, { left: index * slotWidth, width: slotWidth }]}
+              style={[styles.target, getTargetBounds(index)]}
             />
           ),
       )}

@@ -73,7 +73,9 @@ export function PeriodSection({ stats, streaks, firstActivityDate, navigation }:
         <ListRow
           leading={<IconTile icon={Layers} />}
           title={formatCount(reviewCount, 'review')}
-          subtitle={reviewCount > 0 ? `${rememberedPercent}% remembered` : periodLabel}
+          subtitle={
+            reviewCount > 0 ? `${periodLabel} · ${rememberedPercent}% remembered` : periodLabel
+          }
         />
       </RowGroup>
     </>

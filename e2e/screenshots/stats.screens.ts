@@ -23,6 +23,7 @@ async function scrollToEnd(page: Page) {
 
 test('Premium stats', async ({ page }) => {
   await openApp(page, '/stats?data=sample&premium=1');
+  await page.getByText('Best hours').waitFor();
   await captureScreen(page, 'stats-premium-week');
 
   await pressControl(page, 'Day', 'radio');

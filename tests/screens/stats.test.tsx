@@ -7,7 +7,6 @@ import {
   failNextStatement,
   grantPremium,
   insertSession,
-  insertSubject,
 } from '@/tests/support/fixtures';
 import {
   advanceClock,
@@ -16,17 +15,7 @@ import {
   renderApp,
   resumeAppAt,
 } from '@/tests/support/render-app';
-import { insertReviews, insertSessions } from '@/tests/support/stats-fixtures';
-
-/** It is Wednesday 3 February, with 50 minutes of Law on Monday and 25 without a subject today. */
-async function createStudyWeek() {
-  const services = await createTestServices({ now: '2027-02-03T12:00' });
-  const subjectId = await insertSubject(services, 'Law');
-  await insertSession(services, '2027-01-25T09:00', { minutes: 60 });
-  await insertSession(services, '2027-02-01T09:00', { subjectId, minutes: 50 });
-  await insertSession(services, '2027-02-03T09:00');
-  return services;
-}
+import { createStudyWeek, insertReviews, insertSessions } from '@/tests/support/stats-fixtures';
 
 describe('Stats', () => {
   test('the empty state gives way to "25m" after one session', async () => {
@@ -79,13 +68,34 @@ describe('Stats', () => {
     expect(screen.getByLabelText('Monday 1 February: 50m')).toBeOnTheScreen();
   });
 
-  test('reviews show with the share remembered even without sessions', async () => {
+  test('a narrow bar also takes taps on the empty hours beside it', async () => {
+    await renderApp(await createStudyWeek(), '/stats');
+
+    await pressControl('Day', 'radio');
+
+    expect(screen.getByRole('checkbox', { name: /^09:00/ })).toHaveStyle({ width: 44 });
+  });
+
+  test('a selected bar that empties at midnight can still be cleared', async () => {
+    const services = await createTestServices({ now: '2027-02-01T23:30' });
+    await insertSession(services, '2027-02-01T09:00');
+    await renderApp(services, '/stats');
+    await pressControl('Day', 'radio');
+    await pressControl('09:00 – 10:00, 25m, 1 session', 'checkbox');
+    await advanceClock(HOUR_MS);
+
+    await pressControl('09:00 – 10:00, 0m, 0 sessions', 'checkbox');
+
+    expect(screen.getByLabelText('Today: 0m')).toBeOnTheScreen();
+  });
+
+  test('reviews show with their period and the share remembered even without sessions', async () => {
     const services = await createTestServices();
     await insertReviews(services, '2027-02-01T09:00', [0, 2, 2, 3]);
 
     await renderApp(services, '/stats');
 
-    expect(screen.getByText('75% remembered')).toBeOnTheScreen();
+    expect(screen.getByText('1 – 7 February · 75% remembered')).toBeOnTheScreen();
   });
 
   test('a free user sees no subject breakdown', async () => {
@@ -141,6 +151,22 @@ describe('History', () => {
     expect(screen.getByRole('button', { name: 'Law, 09:00, 25m' })).toBeOnTheScreen();
   });
 
+  test('a failed read of the subjects does not label sessions "No subject"', async () => {
+    const services = await createStudyWeek();
+    const runStatement = services.sql.run;
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    // Focus, beneath History, also reads the subjects, so a single failure would not reach History.
+    services.sql.run = (statement, parameters) =>
+      statement.includes('from "subjects"')
+        ? Promise.reject(new Error('disk I/O error'))
+        : runStatement(statement, parameters);
+
+    await renderApp(services, '/history');
+
+    expect(screen.getByText('Couldn’t load this')).toBeOnTheScreen();
+    expect(screen.queryByText('No subject')).toBeNull();
+  });
+
   test('Undo brings back a deleted session', async () => {
     await renderApp(await createStudyWeek(), '/history');
     await pressControl('Law, 09:00, 50m');
@@ -171,45 +197,4 @@ test('a badge that is not earned explains what it takes', async () => {
   await pressControl('10 sessions. Not earned yet: 3 of 10');
 
   expect(screen.getByText('Finish 10 focus sessions.')).toBeOnTheScreen();
-});
-
-describe('Share card', () => {
-  test('Share exports a 1080 × 1350 image to the share sheet', async () => {
-    const services = await createStudyWeek();
-    const captureView = jest.spyOn(services.imageCapture, 'captureView');
-    const shareFile = jest.spyOn(services.sharing, 'shareFile');
-    await renderApp(services, '/share');
-
-    await pressControl('Share');
-
-    expect(captureView.mock.calls[0]?.[1]).toEqual({ widthPx: 1080, heightPx: 1350 });
-    expect(shareFile).toHaveBeenCalledWith('file:///cache/capture.png', 'image/png');
-  });
-
-  test('a free user who links to the month gets the week', async () => {
-    await renderApp(await createStudyWeek(), '/share?period=month');
-
-    expect(
-      screen.getByLabelText('1 – 7 February, 1h 15m, 2 sessions, 1 day streak, Law top subject'),
-    ).toBeOnTheScreen();
-  });
-
-  test('the month opens the Paywall for a free user', async () => {
-    await renderApp(await createStudyWeek(), '/share');
-
-    await pressControl('Month, Premium', 'radio');
-
-    expect(getPathname()).toBe('/paywall');
-  });
-
-  test.each(['Summit', 'Paper', 'Bars'])('%s ignores the system text size', async (name) => {
-    await renderApp(await createTestServices(), '/share');
-
-    await pressControl(name, 'radio');
-
-    expect(screen.getByText('0m', { includeHiddenElements: true })).toHaveProp(
-      'allowFontScaling',
-      false,
-    );
-  });
 });

@@ -4,8 +4,8 @@ import type { Connection } from '@/services/interfaces/database';
 import { cards, decks, reviewLogs } from '@/services/storage/schema/cards';
 import { readPeriodStats } from '@/services/use-cases/read-stats';
 
-import type { TestServices } from './create-test-services';
-import { insertSession } from './fixtures';
+import { createTestServices, type TestServices } from './create-test-services';
+import { insertSession, insertSubject } from './fixtures';
 
 /** Runs `read` at the time of the services' clock. */
 export function readNow<Result>(
@@ -42,4 +42,14 @@ export function insertReviews({ database, createId }: TestServices, time: string
         grades.map((grade) => ({ id: createId(), cardId: id, grade, reviewedAt, newInterval: 1 })),
       );
   });
+}
+
+/** It is Wednesday 3 February, with 50 minutes of Law on Monday and 25 without a subject today. */
+export async function createStudyWeek() {
+  const services = await createTestServices({ now: '2027-02-03T12:00' });
+  const subjectId = await insertSubject(services, 'Law');
+  await insertSession(services, '2027-01-25T09:00', { minutes: 60 });
+  await insertSession(services, '2027-02-01T09:00', { subjectId, minutes: 50 });
+  await insertSession(services, '2027-02-03T09:00');
+  return services;
 }
