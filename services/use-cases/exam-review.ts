@@ -2,8 +2,8 @@ import { GRADES } from '@/lib/cards/schedule-card';
 import type { Connection } from '@/services/interfaces/database';
 import { findCard } from '@/services/storage/queries/cards';
 import {
-  countLateCards,
   type ExamReviewCard,
+  getExamCardCounts,
   listLateCards,
   type WeaknessCursor,
 } from '@/services/storage/queries/exam-cards';
@@ -46,8 +46,8 @@ async function readBatch(
 export function startExamReview({ database, clock }: Services, exam: Exam): Promise<ExamReview> {
   return database.read(async (connection) => {
     const now = clock.now();
-    const remainingCount = await countLateCards(connection, { exam, now });
-    return readBatch(connection, { exam, remainingCount, answers: [] }, now);
+    const { lateCount } = await getExamCardCounts(connection, exam, now);
+    return readBatch(connection, { exam, remainingCount: lateCount, answers: [] }, now);
   });
 }
 

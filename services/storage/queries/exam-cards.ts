@@ -1,11 +1,11 @@
-import { and, asc, count, desc, eq, gte, min, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, inArray, type SQL, sql } from 'drizzle-orm';
 
 import { toTimestamp } from '@/lib/time/local-date';
 import type { Connection } from '@/services/interfaces/database';
 import { type Card, cards, decks } from '@/services/storage/schema/cards';
 import type { Exam } from '@/services/storage/schema/exams';
 
-import { matchDeckCards } from './decks';
+import { matchDeckCards, selectCardCount, selectFirstDueAt } from './decks';
 
 /** A position in the weakest-first order: most lapses, then lowest ease, then shortest interval. */
 export type WeaknessCursor = Pick<Card, 'lapses' | 'ease' | 'intervalDays' | 'position'>;
@@ -33,28 +33,13 @@ function matchSubjectDecks({ subjectId }: Exam): SQL {
   return subjectId === null ? sql`false` : eq(decks.subjectId, subjectId);
 }
 
-function matchLateCards({ exam, now, cursor }: LateCardFilter): SQL | undefined {
+function matchLateDueAt(exam: Exam, now: number): SQL {
   // On exam day, a card that is already due belongs to the ordinary review.
-  const minDueAt = Math.max(toTimestamp(exam.examDate), now + 1);
-  return and(
-    matchSubjectDecks(exam),
-    matchDeckCards(gte(cards.dueAt, minDueAt)),
-    cursor &&
-      sql`(-${lapses}, ${ease}, ${intervalDays}, ${position}) > (${-cursor.lapses}, ${cursor.ease}, ${cursor.intervalDays}, ${cursor.position})`,
-  );
+  return gte(cards.dueAt, Math.max(toTimestamp(exam.examDate), now + 1));
 }
 
-async function summarizeCards(
-  connection: Connection,
-  condition: SQL | undefined,
-): Promise<{ cardCount: number; firstDueAt: number | null }> {
-  const [row] = await connection
-    .select({ cardCount: count(), firstDueAt: min(cards.dueAt) })
-    .from(decks)
-    // In SQLite, a cross join fixes `decks` as the outer loop, so other subjects are never read.
-    .crossJoin(cards)
-    .where(condition);
-  return row ?? { cardCount: 0, firstDueAt: null };
+function matchAfterCursor(cursor: WeaknessCursor): SQL {
+  return sql`(-${lapses}, ${ease}, ${intervalDays}, ${position}) > (${-cursor.lapses}, ${cursor.ease}, ${cursor.intervalDays}, ${cursor.position})`;
 }
 
 export async function getExamCardCounts(
@@ -62,34 +47,34 @@ export async function getExamCardCounts(
   exam: Exam,
   now: number,
 ): Promise<ExamCardCounts> {
-  const subjectDecks = matchSubjectDecks(exam);
-  const all = await summarizeCards(connection, and(subjectDecks, matchDeckCards()));
-  const learned = await summarizeCards(
-    connection,
-    and(subjectDecks, matchDeckCards(undefined, ['learned'])),
-  );
-  const late = await summarizeCards(connection, matchLateCards({ exam, now }));
-  return {
-    cardCount: all.cardCount,
-    learnedCount: learned.cardCount,
-    lateCount: late.cardCount,
-    firstLateDueAt: late.firstDueAt,
-  };
-}
-
-export async function countLateCards(
-  connection: Connection,
-  filter: LateCardFilter,
-): Promise<number> {
-  return (await summarizeCards(connection, matchLateCards(filter))).cardCount;
+  const isLate = matchLateDueAt(exam, now);
+  const [row] = await connection
+    .select({
+      unlearnedCount: sql<number>`total(${selectCardCount(undefined, ['new', 'learning'])})`,
+      learnedCount: sql<number>`total(${selectCardCount(undefined, ['learned'])})`,
+      lateCount: sql<number>`total(${selectCardCount(isLate)})`,
+      firstLateDueAt: sql<number | null>`min(${selectFirstDueAt(isLate)})`,
+    })
+    .from(decks)
+    .where(matchSubjectDecks(exam));
+  if (!row) throw new Error(`The card aggregate of exam ${exam.id} returned no row`);
+  const { unlearnedCount, ...counts } = row;
+  return { ...counts, cardCount: unlearnedCount + counts.learnedCount };
 }
 
 /** Weakest first. */
 export function listLateCards(
   connection: Connection,
-  filter: LateCardFilter,
+  { exam, now, cursor }: LateCardFilter,
   limit: number,
 ): Promise<ExamReviewCard[]> {
+  // `in` sorts the positions, so the table is read in storage order instead of by `dueAt`.
+  const latePositions = connection
+    .select({ position })
+    .from(decks)
+    // In SQLite, a cross join fixes `decks` as the outer loop, so other subjects are never read.
+    .crossJoin(cards)
+    .where(and(matchSubjectDecks(exam), matchDeckCards(matchLateDueAt(exam, now))));
   return connection
     .select({
       id: cards.id,
@@ -98,9 +83,9 @@ export function listLateCards(
       deckName: decks.name,
       cursor: { lapses, ease, intervalDays, position },
     })
-    .from(decks)
-    .crossJoin(cards)
-    .where(matchLateCards(filter))
+    .from(cards)
+    .innerJoin(decks, eq(decks.id, cards.deckId))
+    .where(and(inArray(position, latePositions), cursor && matchAfterCursor(cursor)))
     .orderBy(desc(lapses), asc(ease), asc(intervalDays), asc(position))
     .limit(limit);
 }

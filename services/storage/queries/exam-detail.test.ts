@@ -20,6 +20,30 @@ test('sessions count from when the exam was set to the end of exam day', async (
   expect(await readDetail(services, examId)).toMatchObject({ sessionCount: 2, totalMinutes: 50 });
 });
 
+test('a session in another time zone counts by its own date', async () => {
+  const services = await createTestServices();
+  const subjectId = await insertSubject(services, 'Law');
+  const examId = await insertExam(services, { subjectId, examDate: '2027-02-11' });
+  await insertSession(services, '2027-02-10T22:30', { subjectId });
+  services.sqlite.run(`update sessions set local_date = '2027-02-12'`);
+
+  expect(await readDetail(services, examId)).toMatchObject({ sessionCount: 0 });
+});
+
+test('the card counts of a subject add up across its decks', async () => {
+  const services = await createTestServices();
+  const subjectId = await insertSubjectWithCards(services, 'Law', [{}, { intervalDays: 3 }]);
+  await insertSubjectWithCards(services, 'Tort', [{ dueTime: '2027-02-20T10:00' }]);
+  services.sqlite.run('update decks set subject_id = ?', [subjectId]);
+
+  expect(await readDetail(services, await insertExam(services, { subjectId }))).toMatchObject({
+    cardCount: 3,
+    learnedCount: 2,
+    lateCount: 3,
+    firstLateDueAt: new Date('2027-02-20T10:00').getTime(),
+  });
+});
+
 test('sessions and cards of other subjects do not count', async () => {
   const services = await createTestServices();
   const otherSubjectId = await insertSubjectWithCards(services, 'Art', [{}]);

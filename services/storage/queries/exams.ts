@@ -1,4 +1,4 @@
-import { and, asc, eq, gte, lte } from 'drizzle-orm';
+import { and, asc, eq, gte, lte, or } from 'drizzle-orm';
 
 import { addCalendarDays, type LocalDate, toTimestamp } from '@/lib/time/local-date';
 import type { Connection } from '@/services/interfaces/database';
@@ -36,9 +36,13 @@ export async function getExamSessionTotals(
     and(
       eq(sessions.subjectId, subjectId),
       gte(sessions.startedAt, createdAt),
-      lte(sessions.localDate, examDate),
-      // Ends the index scan. Time zones differ by up to 26 hours, so no matching session is later.
+      // Time zones differ by up to 26 hours, so `startedAt` decides except around `examDate`.
+      // Only there does SQLite leave `sessions_by_subject` to read `localDate` from the table.
       lte(sessions.startedAt, toTimestamp(addCalendarDays(examDate, 3))),
+      or(
+        lte(sessions.startedAt, toTimestamp(addCalendarDays(examDate, -1))),
+        lte(sessions.localDate, examDate),
+      ),
     ),
   );
 }
