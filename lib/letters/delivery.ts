@@ -1,6 +1,5 @@
-import { addMonths } from 'date-fns/addMonths';
-
 import type { PlannedNotification } from '@/lib/notifications/planned-notification';
+import { addCalendarMonths, MONTHS_PER_YEAR } from '@/lib/time/calendar-month';
 import { formatLocalDate } from '@/lib/time/format-time';
 import { addCalendarDays, type LocalDate, toLocalDate, toTimestamp } from '@/lib/time/local-date';
 import { HOUR_MS } from '@/lib/time/units';
@@ -14,15 +13,10 @@ export type DeliveryShortcut = { id: string; label: string; date: LocalDate };
 /** All that can be read of a letter before it is opened. */
 export type UnopenedLetter = { id: string; writtenAt: number; deliverAt: number };
 
-/** A day that the resulting month lacks becomes that month's last day. */
-function addCalendarMonths(date: LocalDate, monthCount: number): LocalDate {
-  return toLocalDate(addMonths(toTimestamp(date, 12), monthCount).getTime());
-}
-
 export function getDeliveryRange(today: LocalDate): DeliveryRange {
   return {
     minDate: addCalendarDays(today, 1),
-    maxDate: addCalendarMonths(today, MAX_DELIVERY_YEARS * 12),
+    maxDate: addCalendarMonths(today, MAX_DELIVERY_YEARS * MONTHS_PER_YEAR),
   };
 }
 
@@ -34,7 +28,7 @@ export function listDeliveryShortcuts(
   const { minDate, maxDate } = getDeliveryRange(today);
   return [
     { id: 'month', label: 'In a month', date: addCalendarMonths(today, 1) },
-    { id: 'year', label: 'In a year', date: addCalendarMonths(today, 12) },
+    { id: 'year', label: 'In a year', date: addCalendarMonths(today, MONTHS_PER_YEAR) },
     ...exams
       .filter(({ examDate }) => examDate >= minDate && examDate <= maxDate)
       .sort((a, b) => Date.parse(a.examDate) - Date.parse(b.examDate))

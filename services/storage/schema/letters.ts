@@ -11,6 +11,7 @@ export const letters = sqliteTable(
     deliverAt: integer('deliver_at').notNull(),
     /** Until it is `opened`, `deliverAt` alone decides whether a letter is sealed or delivered. */
     state: text('state', { enum: ['sealed', 'delivered', 'opened'] }).notNull(),
+    /** A record only: the scheduler derives the same id from `id`. Null once opened or restored. */
     notificationId: text('notification_id'),
   },
   // Covers the queries for unopened letters, which then never read a row's body.
