@@ -20,9 +20,10 @@ export function DeleteLetterButton({ letter }: Props): ReactNode {
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this letter?',
+      // A message that starts with a right-to-left title is laid out right to left.
       message:
         letter.state === 'opened'
-          ? `“${letter.title}” will be gone for good.`
+          ? `You’ll lose “${letter.title}” for good.`
           : 'It will be gone for good, and you’ll never read what it says.',
       confirmLabel: 'Delete',
       isDestructive: true,

@@ -36,7 +36,7 @@ export function DeliveredLetterPanel({ letter, today }: Props): ReactNode {
           </AppText>
         </View>
         <View style={styles.pill}>
-          <AppText variant="callout" weight="bold" color="onPrimary">
+          <AppText variant="callout" weight="bold" color="onPrimary" maxFontSizeMultiplier={1.4}>
             Open
           </AppText>
         </View>

@@ -39,7 +39,9 @@ export function LetterContent({ letter, isAnimated }: Props): ReactNode {
             <AppText variant="overline" color="textSecondary">
               Written on
             </AppText>
-            <AppText variant="letter">{formatLocalDate(writtenDate)}</AppText>
+            <AppText variant="letter" maxFontSizeMultiplier={1.2}>
+              {formatLocalDate(writtenDate)}
+            </AppText>
           </View>
           <PostageStamp />
         </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
+import { useIsTextLarge } from '@/components/ui/use-is-text-large';
 import { formatNearbyDate } from '@/lib/time/format-time';
 import { type LocalDate, toLocalDate } from '@/lib/time/local-date';
 import type { LetterExcerpt } from '@/services/storage/queries/letters';
@@ -12,6 +13,7 @@ import { showLetter } from './diary-navigation';
 type Props = { letter: LetterExcerpt; today: LocalDate };
 
 export function OpenedLetterPanel({ letter, today }: Props): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const writtenDate = formatNearbyDate(toLocalDate(letter.writtenAt), today, 'd MMM');
   return (
     <Panel
@@ -19,8 +21,13 @@ export function OpenedLetterPanel({ letter, today }: Props): ReactNode {
       onPress={() => showLetter(letter.id)}
       style={styles.panel}
     >
-      <View style={styles.header}>
-        <AppText variant="heading" weight="serif" numberOfLines={2} style={styles.title}>
+      <View style={!isTextLarge && styles.header}>
+        <AppText
+          variant="heading"
+          weight="serif"
+          numberOfLines={2}
+          style={!isTextLarge && styles.title}
+        >
           {letter.title}
         </AppText>
         <AppText variant="caption" color="textSecondary">

@@ -26,7 +26,12 @@ export function ExamHeading({ name, dateText, countdown }: Props): ReactNode {
   return (
     <View style={styles.heading}>
       <View style={styles.text}>
-        <AppText role="heading" variant={isLongName ? 'headline' : 'heading'} style={styles.line}>
+        <AppText
+          role="heading"
+          variant={isLongName ? 'headline' : 'heading'}
+          maxFontSizeMultiplier={1.4}
+          style={styles.line}
+        >
           {name}
         </AppText>
         <AppText variant="caption" color="textSecondary">

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Panel } from '@/components/ui/Panel';
+import { useIsTextLarge } from '@/components/ui/use-is-text-large';
 import { usePageLayout } from '@/components/ui/use-page-layout';
 import { RADIUS } from '@/constants/layout';
 import { useColors } from '@/context/ThemeContext';
@@ -35,6 +36,8 @@ const THUMBNAIL_SIZE = 64;
 export function ExamPanel({ exam, today, isLarge }: Props): ReactNode {
   const { surface } = useColors();
   const { contentWidth } = usePageLayout();
+  const isTextLarge = useIsTextLarge();
+  const hasThumbnail = !isLarge && !isTextLarge;
   const { name, examDate, totalMinutes } = exam;
   const { status, progress, remainingDayCount } = getExamCountdown(exam, today);
   const hasFlag = status !== 'upcoming';
@@ -57,8 +60,8 @@ export function ExamPanel({ exam, today, isLarge }: Props): ReactNode {
           isAnimated
         />
       )}
-      <View style={[styles.row, isLarge && styles.largeRow]}>
-        {!isLarge && (
+      <View style={[styles.row, hasThumbnail && styles.thumbnailRow, isLarge && styles.largeRow]}>
+        {hasThumbnail && (
           <View style={styles.thumbnail}>
             <MountainScene
               progress={progress}
@@ -69,7 +72,7 @@ export function ExamPanel({ exam, today, isLarge }: Props): ReactNode {
           </View>
         )}
         <View style={styles.text}>
-          <AppText variant="headline" numberOfLines={2} style={styles.line}>
+          <AppText variant="headline" numberOfLines={isTextLarge ? 4 : 2} style={styles.line}>
             {name}
           </AppText>
           <AppText variant="caption" color="textSecondary">
@@ -79,7 +82,7 @@ export function ExamPanel({ exam, today, isLarge }: Props): ReactNode {
         {status === 'completed' ? (
           <Icon icon={Check} color="success" />
         ) : (
-          <View style={styles.countdown}>
+          <View style={isTextLarge ? styles.stackedCountdown : styles.countdown}>
             <AppText
               variant={isLarge ? 'title' : 'headline'}
               weight="bold"
@@ -101,10 +104,12 @@ export function ExamPanel({ exam, today, isLarge }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   panel: { padding: 0 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 10, paddingRight: 16 },
-  largeRow: { paddingTop: 6, paddingBottom: 14, paddingLeft: 16 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 10, paddingHorizontal: 16 },
+  thumbnailRow: { paddingLeft: 10 },
+  largeRow: { paddingTop: 6, paddingBottom: 14 },
   thumbnail: { width: THUMBNAIL_SIZE, borderRadius: RADIUS.small, overflow: 'hidden' },
   text: { flex: 1, gap: 2 },
   line: { textAlign: 'left' },
   countdown: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
+  stackedCountdown: { alignItems: 'flex-end' },
 });

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 
@@ -13,7 +14,8 @@ import { openExam, openNewExam } from './navigation';
 export function NextExamShortcut(): ReactNode {
   const today = useToday();
   const exams = useExams().data;
-  if (!exams) return null;
+  if (!exams)
+    return <ShortcutTile icon={Flag} label="Exams" onPress={() => router.navigate('/goals')} />;
 
   const exam = exams.find(({ examDate }) => examDate >= today);
   if (!exam) return <ShortcutTile icon={Flag} label="Add an exam" onPress={openNewExam} />;

@@ -13,6 +13,8 @@ import { REMINDER_TEXT } from '@/lib/reminder/reminder-schedule';
 type Props = { timeText: string };
 
 const MOUNTAIN_CROP = { top: 100, bottom: 300 };
+// Larger text would outgrow the wallpaper.
+const MAX_FONT_SCALE = 1.3;
 const ICON_COLORS = THEME_COLORS.dark;
 
 /** The reminder as it looks on a lock screen. */
@@ -29,14 +31,19 @@ export function ReminderPreview({ timeText }: Props): ReactNode {
         </View>
         <View style={styles.text}>
           <View style={styles.titleRow}>
-            <AppText variant="callout" style={styles.text}>
+            <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="callout" style={styles.text}>
               {REMINDER_TEXT.title}
             </AppText>
-            <AppText variant="caption" color="textSecondary" isTabular>
+            <AppText
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              variant="caption"
+              color="textSecondary"
+              isTabular
+            >
               {timeText}
             </AppText>
           </View>
-          <AppText variant="caption" color="textSecondary">
+          <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="caption" color="textSecondary">
             {REMINDER_TEXT.body}
           </AppText>
         </View>

@@ -40,11 +40,13 @@ export function useLetter(letterId: string): UseQueryResult<Letter | null> {
 /** The status line of a link to the Diary. */
 export function useDiaryStatus(): { statusText: string; hasDeliveredLetter: boolean } {
   const today = useToday();
-  const { data = { deliveredCount: 0, nextDeliverAt: null } } = useDataQuery({
+  const { data } = useDataQuery({
     key: ['letters', 'summary'],
     read: getDiarySummary,
     getExpiry: ({ nextDeliverAt }) => nextDeliverAt,
   });
+  // A blank line keeps the link's height until the status is known.
+  if (!data) return { statusText: ' ', hasDeliveredLetter: false };
   return {
     statusText: formatDiarySummary(data, today),
     hasDeliveredLetter: data.deliveredCount > 0,

@@ -175,6 +175,25 @@ test.each(['/goals', '/more'])('a delivered letter shows on %s', async (url) => 
   expect(screen.getByRole('button', { name: 'Diary, A letter has arrived' })).toBeOnTheScreen();
 });
 
+test('the link on Goals shows no status until the letters have been read', async () => {
+  const { services } = await createServicesWithLetter('2027-02-02T10:00');
+  failNextStatement(services, /^select count\(\*\) filter .* from "letters"/);
+
+  await renderApp(services, '/goals');
+
+  expect(screen.getByRole('button', { name: /^Diary,\s*$/ })).toBeOnTheScreen();
+});
+
+test('the deletion message of an opened letter does not start with its title', async () => {
+  const { services, letterId } = await createServicesWithLetter('2027-02-02T10:00');
+  await openLetter(services, letterId);
+  await renderApp(services, `/diary/${letterId}`);
+
+  await pressControl('Delete letter');
+
+  expect(screen.getByText(`You’ll lose “${LETTER_TEXT.title}” for good.`)).toBeOnTheScreen();
+});
+
 test('tapping the notification opens the letter’s page', async () => {
   const { services, letterId } = await createServicesWithLetter('2027-02-02T07:59');
   await renderApp(services);

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { MINUTE_MS } from '@/lib/time/units';
 import { readTimer } from '@/services/storage/queries/timer';
@@ -47,6 +48,16 @@ describe('list', () => {
     await pressControl('Show earlier exams');
 
     expect(screen.getAllByRole('button', { name: /completed$/ })).toHaveLength(4);
+  });
+
+  test('with large text, a later exam leaves out its thumbnail', async () => {
+    const services = await createTestServices();
+    for (const day of [11, 12]) await insertExam(services, { examDate: `2027-02-${day}` });
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } });
+
+    await renderApp(services, '/goals');
+
+    expect(screen.getAllByTestId('climber', { includeHiddenElements: true })).toHaveLength(1);
   });
 
   test('Focus counts down to the nearest exam', async () => {
