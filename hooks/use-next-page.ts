@@ -8,14 +8,15 @@ import { useEffect, useState } from 'react';
 export function useNextPage(query: UseInfiniteQueryResult<unknown[]>): () => void {
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
   const itemCount = data?.length ?? 0;
-  const [requestedItemCount, setRequestedItemCount] = useState(0);
-  const shouldFetch = itemCount < requestedItemCount && hasNextPage && !isFetching && !isError;
+  // Compared for equality, so that a new search does not reload to the previous one's length.
+  const [itemCountAtRequest, setItemCountAtRequest] = useState<number | null>(null);
+  const shouldFetch = itemCount === itemCountAtRequest && hasNextPage && !isFetching && !isError;
 
   useEffect(() => {
     if (shouldFetch) void fetchNextPage();
   }, [shouldFetch, fetchNextPage]);
 
   return function requestNextPage() {
-    setRequestedItemCount(itemCount + 1);
+    setItemCountAtRequest(itemCount);
   };
 }

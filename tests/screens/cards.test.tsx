@@ -68,6 +68,11 @@ describe('a list of 160 cards', () => {
     return screen.UNSAFE_getByType(FlashList).props;
   }
 
+  async function scrollToEnd() {
+    await act(async () => getListProps().onEndReached());
+    await waitForIdle();
+  }
+
   beforeEach(async () => {
     services = await createTestServices();
     const deckId = await insertTestDeck(services);
@@ -83,6 +88,16 @@ describe('a list of 160 cards', () => {
     await waitForIdle();
 
     expect(getListProps().data).toHaveLength(100);
+  });
+
+  test('loads only the first page of a new search', async () => {
+    await scrollToEnd();
+    await scrollToEnd();
+
+    await enterText('Search', 'answer');
+    await advanceClock(200);
+
+    expect(getListProps().data).toHaveLength(50);
   });
 });
 
