@@ -47,11 +47,13 @@ export async function insertBackupRows(
   rows: unknown[][],
 ): Promise<void> {
   const columnNames = [...table.columnNames, ...table.derivedColumnNames];
-  const values = columnNames.map((_, index) => `value ->> ${index}`);
-  const insertion = sql.raw(
-    `insert into ${table.name} (${columnNames.join(', ')}) select ${values.join(', ')}`,
-  );
-  await connection.run(sql`${insertion} from json_each(${JSON.stringify(rows)})`);
+  const values = columnNames.map((_, index) => `fields ->> ${index}`);
+  const target = sql.raw(`${table.name} (${columnNames.join(', ')})`);
+  const batch = sql`select jsonb(value) as fields from json_each(${JSON.stringify(rows)})`;
+  // Without `materialized`, SQLite converts a row to text again for each of its columns.
+  await connection.run(sql`insert into ${target}
+    with batch as materialized (${batch})
+    select ${sql.raw(values.join(', '))} from batch`);
 }
 
 /** Random ids touch index pages at random, which the default cache would write out repeatedly. */
