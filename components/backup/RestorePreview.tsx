@@ -7,7 +7,7 @@ import { useConfirmation } from '@/components/ui/ConfirmationProvider';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { useServices } from '@/context/ServicesContext';
-import { useExport, useRowCounts } from '@/hooks/backup/use-export';
+import { useExport } from '@/hooks/backup/use-export';
 import type { RestoreFlow } from '@/hooks/backup/use-restore-flow';
 import { usePreference } from '@/hooks/use-preference';
 import { formatLocalDate, formatTimeOfDay } from '@/lib/time/format-time';
@@ -21,20 +21,20 @@ import { TaskProgress } from './TaskProgress';
 type Props = { backup: Backup; flow: RestoreFlow };
 
 export function RestorePreview({ backup, flow }: Props): ReactNode {
-  const { restore, isPicking, pickFile } = flow;
+  const { restore, isPicking, pickFile, currentRowCounts } = flow;
   const { locale } = useServices();
   const requestConfirmation = useConfirmation();
   const backupExport = useExport('backup');
   const { onboarded } = usePreference('app');
-  const currentRowCounts = useRowCounts().data;
 
-  const hasRows = Object.values(currentRowCounts ?? {}).some((rowCount) => rowCount > 0);
+  const hasData =
+    onboarded || Object.values(currentRowCounts ?? {}).some((rowCount) => rowCount > 0);
   const isBusy = isPicking || restore.percent !== null || backupExport.percent !== null;
   const exportDate = formatLocalDate(toLocalDate(backup.exportedAt));
   const exportTime = formatTimeOfDay(backup.exportedAt, locale.uses24HourClock());
 
   async function handleRestore(): Promise<void> {
-    const isNewInstall = !onboarded && currentRowCounts !== undefined && !hasRows;
+    const isNewInstall = currentRowCounts !== undefined && !hasData;
     const isConfirmed =
       isNewInstall ||
       (await requestConfirmation({
@@ -63,7 +63,7 @@ export function RestorePreview({ backup, flow }: Props): ReactNode {
         subtitle={`${exportDate}, ${exportTime}`}
         rowCounts={getBackupRowCounts(backup)}
       />
-      {hasRows && (
+      {hasData && (
         <>
           <Notice
             icon={TriangleAlert}
