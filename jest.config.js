@@ -8,7 +8,7 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   'standard-navigation',
   'lucide-react-native',
-  '@shopify/flash-list',
+  '@badrap/valita',
   '@gorhom',
   '@exodus/bytes',
   'd3-',

@@ -11,7 +11,6 @@ module.exports = {
   orientation: expo.orientation,
   userInterfaceStyle: expo.userInterfaceStyle,
   icon: path.join('..', expo.icon),
-  experiments: expo.experiments,
   platforms: [...expo.platforms, 'web'],
   web: { output: 'single', favicon: '../assets/images/favicon.png' },
   extra: { router: { sitemap: false } },

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlatList } from 'react-native';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -39,7 +39,7 @@ export function CardList({ filter, decks, header, emptyState }: Props): ReactNod
   const cardsQuery = useCardPages(filter);
   const requestNextPage = useNextPage(cardsQuery);
   const checkedAt = useDueCheckTime(cardsQuery.data ?? []);
-  const listRef = useRef<FlashListRef<CardListItem>>(null);
+  const listRef = useRef<FlatList<CardListItem>>(null);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -48,7 +48,7 @@ export function CardList({ filter, decks, header, emptyState }: Props): ReactNod
   return (
     <QueryContent query={cardsQuery}>
       {(cards) => (
-        <FlashList
+        <FlatList
           ref={listRef}
           data={cards}
           keyExtractor={({ id }) => id}
@@ -63,8 +63,6 @@ export function CardList({ filter, decks, header, emptyState }: Props): ReactNod
           ListHeaderComponent={header}
           ListEmptyComponent={emptyState}
           contentContainerStyle={{ paddingBottom: bottomInset }}
-          // On by default, it would keep a card that is added at the top out of view.
-          maintainVisibleContentPosition={{ disabled: true }}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}

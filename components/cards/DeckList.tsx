@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { PromoBanner } from '@/components/premium/PromoBanner';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -30,7 +29,7 @@ export function DeckList({ decks }: Props): ReactNode {
   const today = useToday();
   const isFreeUser = usePremiumStatus().data?.isPremium === false;
   return (
-    <FlashList
+    <FlatList
       data={decks}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <DeckPanel deck={item} today={today} />}

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -26,8 +25,6 @@ type ListItem =
   | { type: 'heading'; title: string }
   | { type: 'delivered' | 'sealed'; letter: UnopenedLetter }
   | { type: 'opened'; letter: LetterExcerpt };
-
-const MAINTAIN_POSITION_OFF = { disabled: true };
 
 function createSection(title: string, items: ListItem[]): ListItem[] {
   return items.length === 0 ? [] : [{ type: 'heading', title }, ...items];
@@ -103,13 +100,10 @@ export function LetterList({ diary }: Props): ReactNode {
   }
 
   return (
-    <FlashList
+    <FlatList
       data={createListItems(diary, isDisabled)}
       renderItem={renderItem}
       keyExtractor={getItemKey}
-      getItemType={({ type }) => type}
-      // Otherwise a letter that arrives is inserted above the visible area.
-      maintainVisibleContentPosition={MAINTAIN_POSITION_OFF}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{ paddingBottom: bottomInset }}
     />

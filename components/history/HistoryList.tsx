@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { usePageLayout } from '@/components/ui/use-page-layout';
@@ -51,13 +50,10 @@ export function HistoryList({ days, subjects, onSessionPress, onEndReached }: Pr
   }
 
   return (
-    <FlashList
+    <FlatList
       data={days.flatMap(listItems)}
       keyExtractor={({ day, session }) => session?.id ?? day.date}
-      getItemType={({ session }) => (session ? 'session' : 'heading')}
       renderItem={renderItem}
-      // Anchoring to the visible rows would leave a day restored by Undo above the top edge.
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       showsVerticalScrollIndicator={false}

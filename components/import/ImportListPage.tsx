@@ -1,10 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { usePageLayout } from '@/components/ui/use-page-layout';
-import { RADIUS } from '@/constants/layout';
-import { createThemedStyles } from '@/context/ThemeContext';
+import { RowGroupItem } from '@/components/ui/RowGroupItem';
 
 import { ImportStepPage } from './ImportStepPage';
 
@@ -24,11 +22,10 @@ export function ImportListPage<Item>({
   header,
   ...pageProps
 }: Props<Item>): ReactNode {
-  const styles = useStyles();
   const { bottomInset } = usePageLayout();
   return (
     <ImportStepPage body="fixed" {...pageProps}>
-      <FlashList
+      <FlatList
         data={items}
         tabIndex={0}
         ListHeaderComponent={header}
@@ -36,39 +33,13 @@ export function ImportListPage<Item>({
         contentContainerStyle={{ paddingBottom: pageProps.footer ? 0 : bottomInset }}
         showsVerticalScrollIndicator={false}
         renderItem={({ item, index }) => (
-          <View
-            style={[
-              styles.row,
-              index === 0 && styles.firstRow,
-              index === items.length - 1 && styles.lastRow,
-            ]}
-          >
-            {index > 0 && <View style={styles.divider} />}
+          <RowGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
             {renderItem(item)}
-          </View>
+          </RowGroupItem>
         )}
       />
     </ImportStepPage>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  header: { gap: 12, paddingBottom: 12 },
-  row: {
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.medium,
-    borderTopRightRadius: RADIUS.medium,
-  },
-  lastRow: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADIUS.medium,
-    borderBottomRightRadius: RADIUS.medium,
-  },
-  divider: { height: 1, marginHorizontal: 16, backgroundColor: colors.border },
-}));
+const styles = StyleSheet.create({ header: { gap: 12, paddingBottom: 12 } });

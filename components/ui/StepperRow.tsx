@@ -5,7 +5,7 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-import type { IntegerRange } from '@/lib/preferences/create-integer-schema';
+import type { IntegerRange } from '@/lib/validation/schemas';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';

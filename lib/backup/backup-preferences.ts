@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { PREFERENCE_SCHEMAS, type Preferences } from '@/lib/preferences/preference-schemas';
 
@@ -11,15 +11,15 @@ const PORTABLE_PREFERENCES_SCHEMA = v.object(PORTABLE_SCHEMAS);
 
 /** The preferences that a backup holds. */
 export function selectPortablePreferences(preferences: Preferences): Partial<Preferences> {
-  return v.parse(PORTABLE_PREFERENCES_SCHEMA, preferences);
+  return PORTABLE_PREFERENCES_SCHEMA.parse(preferences, { mode: 'strip' });
 }
 
 /** The preferences to store on restore. A missing or invalid field takes its default. */
 export function parseBackupPreferences(json: unknown, exportedAt: number): Partial<Preferences> {
   const preferences = decodeEntry(PREFERENCES_ENTRY_NAME, () => {
-    const groups = v.parse(v.record(v.string(), v.unknown()), json);
+    const groups = v.record().parse(json);
     const entries = Object.keys(PORTABLE_SCHEMAS).map((key) => [key, groups[key] ?? {}]);
-    return v.parse(PORTABLE_PREFERENCES_SCHEMA, Object.fromEntries(entries));
+    return PORTABLE_PREFERENCES_SCHEMA.parse(Object.fromEntries(entries), { mode: 'strip' });
   });
   return {
     ...preferences,

@@ -1,13 +1,15 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
-import { isLocalDate, type LocalDate } from '@/lib/time/local-date';
+import { addFallback, LOCAL_DATE_SCHEMA } from '@/lib/validation/schemas';
+
+import type { LocalDate } from '@/lib/time/local-date';
 
 export const LETTER_DRAFT_SCHEMA = v.object({
   /** The id that the letter takes when sealed. If a letter has this id, the draft is obsolete. */
-  id: v.fallback(v.nullable(v.string()), null),
-  title: v.fallback(v.string(), ''),
-  body: v.fallback(v.string(), ''),
-  deliveryDate: v.fallback(v.nullable(v.pipe(v.string(), v.check(isLocalDate))), null),
+  id: addFallback(v.string().nullable(), null),
+  title: addFallback(v.string(), ''),
+  body: addFallback(v.string(), ''),
+  deliveryDate: addFallback(LOCAL_DATE_SCHEMA.nullable(), null),
 });
 
 export type LetterFields = { title: string; body: string; deliveryDate: LocalDate | null };

@@ -1,4 +1,6 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
+
+import { addFallback, createEnumSchema } from '@/lib/validation/schemas';
 
 import { CLOCK_PREFERENCE_SCHEMA } from '@/lib/clock/clock-preference';
 import { LETTER_DRAFT_SCHEMA } from '@/lib/letters/letter-draft';
@@ -9,8 +11,8 @@ import { NOTIFICATION_PREFERENCE_SCHEMA, TIMER_SETTINGS_SCHEMA } from '@/lib/tim
 /** Every field has a fallback, so one invalid value does not reset the fields beside it. */
 export const PREFERENCE_SCHEMAS = {
   app: v.object({
-    colorScheme: v.fallback(v.picklist(['light', 'dark', 'system']), 'system'),
-    onboarded: v.fallback(v.boolean(), false),
+    colorScheme: addFallback(createEnumSchema(['light', 'dark', 'system']), 'system'),
+    onboarded: addFallback(v.boolean(), false),
   }),
   timer: TIMER_SETTINGS_SCHEMA,
   notifications: NOTIFICATION_PREFERENCE_SCHEMA,
@@ -18,23 +20,31 @@ export const PREFERENCE_SCHEMAS = {
   sound: SOUND_PREFERENCE_SCHEMA,
   reminder: REMINDER_PREFERENCE_SCHEMA,
   letterDraft: LETTER_DRAFT_SCHEMA,
-  backup: v.object({ lastExportedAt: v.fallback(v.nullable(v.number()), null) }),
+  backup: v.object({ lastExportedAt: addFallback(v.number().nullable(), null) }),
 };
 
 export type PreferenceKey = keyof typeof PREFERENCE_SCHEMAS;
 export type Preferences = {
-  [Key in PreferenceKey]: v.InferOutput<(typeof PREFERENCE_SCHEMAS)[Key]>;
+  [Key in PreferenceKey]: v.Infer<(typeof PREFERENCE_SCHEMAS)[Key]>;
 };
 export type ColorSchemePreference = Preferences['app']['colorScheme'];
 
 export const PREFERENCE_KEYS = Object.keys(PREFERENCE_SCHEMAS) as PreferenceKey[];
+
+const JSON_SCHEMA = v.string().chain((json) => {
+  try {
+    return v.ok<unknown>(JSON.parse(json));
+  } catch (error) {
+    return v.err(String(error));
+  }
+});
 
 /** Validates stored JSON. Missing or invalid values become their defaults. */
 export function parsePreference<Key extends PreferenceKey>(
   key: Key,
   json: string | null,
 ): Preferences[Key] {
-  const schema: v.GenericSchema = PREFERENCE_SCHEMAS[key];
-  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), json);
-  return (result.success ? result.output : v.parse(schema, {})) as Preferences[Key];
+  const schema: v.Type = PREFERENCE_SCHEMAS[key];
+  const result = JSON_SCHEMA.chain(schema).try(json, { mode: 'strip' });
+  return (result.ok ? result.value : schema.parse({})) as Preferences[Key];
 }

@@ -1,6 +1,6 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
-import { createIntegerSchema } from '@/lib/preferences/create-integer-schema';
+import { addFallback, createIntegerSchema } from '@/lib/validation/schemas';
 
 export const TIMER_SETTING_RANGES = {
   workMin: { min: 1, max: 120 },
@@ -25,13 +25,13 @@ export const TIMER_SETTINGS_SCHEMA = v.object({
   shortMin: createIntegerSchema(TIMER_SETTING_RANGES.shortMin, 5),
   longMin: createIntegerSchema(TIMER_SETTING_RANGES.longMin, 15),
   longEvery: createIntegerSchema(TIMER_SETTING_RANGES.longEvery, 4),
-  autoStart: v.fallback(v.boolean(), false),
+  autoStart: addFallback(v.boolean(), false),
   dailyGoalMin: createIntegerSchema(TIMER_SETTING_RANGES.dailyGoalMin, DEFAULT_DAILY_GOAL_MIN),
 });
 
-export type TimerSettings = v.InferOutput<typeof TIMER_SETTINGS_SCHEMA>;
+export type TimerSettings = v.Infer<typeof TIMER_SETTINGS_SCHEMA>;
 
 export const NOTIFICATION_PREFERENCE_SCHEMA = v.object({
-  hasAskedPermission: v.fallback(v.boolean(), false),
-  hasShownDisabledNotice: v.fallback(v.boolean(), false),
+  hasAskedPermission: addFallback(v.boolean(), false),
+  hasShownDisabledNotice: addFallback(v.boolean(), false),
 });

@@ -1,16 +1,16 @@
 import { getTableName } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
+
+import { createEnumSchema, createRangeSchema, LOCAL_DATE_SCHEMA } from '@/lib/validation/schemas';
 
 import { SUBJECT_ICON_NAMES } from '@/constants/subjects';
 import { ACHIEVEMENT_RULES } from '@/lib/achievements/achievement-rules';
 import {
   COUNT_SCHEMA,
-  createRangeSchema,
   createTextSchema,
   FLAG_SCHEMA,
   ID_SCHEMA,
-  LOCAL_DATE_SCHEMA,
   TIMESTAMP_SCHEMA,
 } from '@/lib/backup/value-schemas';
 import { MAX_CARD_SIDE_LENGTH } from '@/lib/cards/card';
@@ -38,21 +38,21 @@ export type BackupTable = {
   parseRow: (values: unknown) => unknown[];
 };
 
-type Row<Columns extends v.ObjectEntries> = {
-  [Name in keyof Columns]: v.InferOutput<Columns[Name]>;
+type Row<Columns extends Record<string, v.Type>> = {
+  [Name in keyof Columns]: v.Infer<Columns[Name]>;
 };
 
-function defineBackupTable<Columns extends v.ObjectEntries>(
+function defineBackupTable<Columns extends Record<string, v.Type>>(
   table: SQLiteTable,
   columns: Columns,
   derivedColumns: Record<string, (row: Row<Columns>) => unknown> = {},
 ): BackupTable {
   const columnNames = Object.keys(columns);
-  const rowSchema = v.strictTuple(Object.values(columns));
+  const rowSchema = v.tuple(Object.values(columns) as [v.Type, ...v.Type[]]);
   const derivations = Object.values(derivedColumns);
 
   function parseRow(input: unknown): unknown[] {
-    const values = v.parse(rowSchema, input);
+    const values = rowSchema.parse(input);
     if (derivations.length === 0) return values;
     const row = Object.fromEntries(columnNames.map((name, index) => [name, values[index]]));
     return [...values, ...derivations.map((deriveValue) => deriveValue(row as Row<Columns>))];
@@ -62,7 +62,7 @@ function defineBackupTable<Columns extends v.ObjectEntries>(
   return { name: getTableName(table), columnNames, derivedColumnNames, parseRow };
 }
 
-const OPTIONAL_ID_SCHEMA = v.nullable(ID_SCHEMA);
+const OPTIONAL_ID_SCHEMA = ID_SCHEMA.nullable();
 const TITLE_SCHEMA = createTextSchema(MAX_TITLE_LENGTH);
 const SIDE_SCHEMA = createTextSchema(MAX_CARD_SIDE_LENGTH);
 const WORK_MINUTES_SCHEMA = createRangeSchema(1, MAX_PHASE_MIN);
@@ -75,8 +75,8 @@ export const BACKUP_TABLES: BackupTable[] = [
     {
       id: ID_SCHEMA,
       name: createTextSchema(MAX_SUBJECT_NAME_LENGTH),
-      color: v.pipe(v.string(), v.regex(/^#[\da-f]{6}$/i)),
-      icon: v.picklist(SUBJECT_ICON_NAMES),
+      color: v.string().assert((color) => /^#[\da-f]{6}$/i.test(color)),
+      icon: createEnumSchema(SUBJECT_ICON_NAMES),
       archived: FLAG_SCHEMA,
       created_at: TIMESTAMP_SCHEMA,
     },
@@ -89,7 +89,7 @@ export const BACKUP_TABLES: BackupTable[] = [
     ended_at: TIMESTAMP_SCHEMA,
     planned_min: WORK_MINUTES_SCHEMA,
     actual_min: WORK_MINUTES_SCHEMA,
-    kind: v.picklist(sessions.kind.enumValues),
+    kind: createEnumSchema(sessions.kind.enumValues),
     local_date: LOCAL_DATE_SCHEMA,
     local_hour: createRangeSchema(0, 23),
   }),
@@ -106,7 +106,7 @@ export const BACKUP_TABLES: BackupTable[] = [
       deck_id: ID_SCHEMA,
       front: SIDE_SCHEMA,
       back: SIDE_SCHEMA,
-      ease: v.pipe(v.number(), v.finite(), v.minValue(MIN_EASE)),
+      ease: v.number().assert((ease) => Number.isFinite(ease) && ease >= MIN_EASE),
       interval_days: INTERVAL_SCHEMA,
       reps: COUNT_SCHEMA,
       lapses: COUNT_SCHEMA,
@@ -135,11 +135,11 @@ export const BACKUP_TABLES: BackupTable[] = [
     body: createTextSchema(MAX_BODY_LENGTH),
     written_at: TIMESTAMP_SCHEMA,
     deliver_at: TIMESTAMP_SCHEMA,
-    state: v.picklist(letters.state.enumValues),
+    state: createEnumSchema(letters.state.enumValues),
   }),
   defineBackupTable(achievements, {
     id: ID_SCHEMA,
-    code: v.picklist(ACHIEVEMENT_RULES.map(({ code }) => code)),
+    code: createEnumSchema(ACHIEVEMENT_RULES.map(({ code }) => code)),
     earned_at: TIMESTAMP_SCHEMA,
     is_celebrated: FLAG_SCHEMA,
   }),

@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlatList } from 'react-native';
 import { act, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/lib/time/units';
@@ -65,7 +65,7 @@ test('a card’s row changes when it falls due', async () => {
 
 describe('a list of 160 cards', () => {
   function getListProps() {
-    return screen.UNSAFE_getByType(FlashList).props;
+    return screen.UNSAFE_getByType(FlatList).props;
   }
 
   async function scrollToEnd() {

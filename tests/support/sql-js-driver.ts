@@ -8,6 +8,9 @@ export async function createSqlJsDriver(
 ): Promise<{ driver: SqlDriver; sqlite: SqlJsDatabase }> {
   const sqlite = new (await initSqlJs()).Database(fileBytes);
 
+  // expo-sqlite is compiled with this default.
+  sqlite.run("PRAGMA temp_store = MEMORY");
+
   async function runStatement(source: string, parameters: SqlValue[]) {
     const statement = sqlite.prepare(source);
     try {
