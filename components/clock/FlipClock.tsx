@@ -1,7 +1,6 @@
-import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Image, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CLOCK_THEMES } from '@/constants/clock-themes';
@@ -43,11 +42,8 @@ export function FlipClock(): ReactNode {
         <LinearGradient colors={theme.background} style={StyleSheet.absoluteFill} />
         {selectedWallpaper && (
           <Image
-            source={selectedWallpaper.uri}
-            alt=""
-            // The disk cache would keep a copy of the photo after it is deleted.
-            cachePolicy="memory"
-            transition={200}
+            aria-hidden
+            source={{ uri: selectedWallpaper.uri }}
             style={StyleSheet.absoluteFill}
           />
         )}

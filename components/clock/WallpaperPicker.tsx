@@ -1,9 +1,8 @@
-import { Image } from 'expo-image';
 import Ban from 'lucide-react-native/icons/ban';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Icon } from '@/components/ui/Icon';
@@ -39,7 +38,12 @@ export function WallpaperPicker({ wallpapers, selectedWallpaper, onSelect }: Pro
           onPress={() => onSelect(id)}
           style={styles.tile}
         >
-          <Image source={uri} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+          <Image
+            aria-hidden
+            source={{ uri }}
+            resizeMethod="resize"
+            style={StyleSheet.absoluteFill}
+          />
         </PickerTile>
       ))}
       <View style={styles.actions}>

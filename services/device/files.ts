@@ -1,5 +1,4 @@
 import { File, type FileHandle, FileMode } from 'expo-file-system';
-import { Image } from 'expo-image';
 import { Platform } from 'react-native';
 
 import type { Files, PickedFile } from '@/services/interfaces/files';
@@ -69,8 +68,5 @@ export const deviceFiles: Files = {
       discard: async () => file.delete(),
     };
   },
-  clearCache: async () => {
-    deleteCacheFiles();
-    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
-  },
+  clearCache: async () => deleteCacheFiles(),
 };

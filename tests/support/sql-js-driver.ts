@@ -9,7 +9,7 @@ export async function createSqlJsDriver(
   const sqlite = new (await initSqlJs()).Database(fileBytes);
 
   // expo-sqlite is compiled with this default.
-  sqlite.run("PRAGMA temp_store = MEMORY");
+  sqlite.run('PRAGMA temp_store = MEMORY');
 
   async function runStatement(source: string, parameters: SqlValue[]) {
     const statement = sqlite.prepare(source);
