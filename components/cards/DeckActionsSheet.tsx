@@ -21,8 +21,8 @@ import { openDeckRoute } from './navigation';
 
 type Props = { deck: DeckSummary; isOpen: boolean; onClose: () => void };
 
-// A larger deck with years of reviews stays in the list for a moment while it is deleted.
-const MAX_INSTANT_DELETION_COUNT = 1000;
+// A larger deck stays in the list for a moment while it is deleted.
+const MAX_INSTANT_DELETION_COUNT = 10_000;
 
 export function DeckActionsSheet({ deck, isOpen, onClose }: Props): ReactNode {
   const { id, name, cardCount } = deck;
@@ -55,7 +55,7 @@ export function DeckActionsSheet({ deck, isOpen, onClose }: Props): ReactNode {
       message:
         cardCount === 0
           ? 'It has no cards.'
-          : `This also deletes its ${formatCount(cardCount, 'card')} and review history. It can’t be undone.`,
+          : `This also deletes its ${formatCount(cardCount, 'card')}. It can’t be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

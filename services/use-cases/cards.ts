@@ -7,16 +7,12 @@ import {
   deleteCardRow,
   findCard,
   insertCardRow,
-  insertReviewLogs,
-  listReviewLogs,
   updateCardFields,
 } from '@/services/storage/queries/cards';
 import { hasDeck } from '@/services/storage/queries/decks';
 import { insertNewCards } from '@/services/storage/queries/insert-cards';
-import type { Card, ReviewLog } from '@/services/storage/schema/cards';
+import type { Card } from '@/services/storage/schema/cards';
 import type { Services } from '@/services/types';
-
-export type DeletedCard = { card: Card; logs: ReviewLog[] };
 
 async function assertDeckExists(connection: Connection, deckId: string): Promise<void> {
   if (!(await hasDeck(connection, deckId))) {
@@ -55,19 +51,17 @@ export function saveCard(
 }
 
 /** Returns the input for `restoreCard`. */
-export function deleteCard({ database }: Services, cardId: string): Promise<DeletedCard> {
+export function deleteCard({ database }: Services, cardId: string): Promise<Card> {
   return database.write(async (connection) => {
     const card = await getCard(connection, cardId);
-    const logs = await listReviewLogs(connection, cardId);
     await deleteCardRow(connection, cardId);
-    return { card, logs };
+    return card;
   });
 }
 
-export function restoreCard({ database }: Services, { card, logs }: DeletedCard): Promise<void> {
+export function restoreCard({ database }: Services, card: Card): Promise<void> {
   return database.write(async (connection) => {
     await assertDeckExists(connection, card.deckId);
     await insertCardRow(connection, card);
-    await insertReviewLogs(connection, logs);
   });
 }

@@ -2,7 +2,7 @@ import { type CardSchedule, type Grade, scheduleCard } from '@/lib/cards/schedul
 import type { Connection } from '@/services/interfaces/database';
 import {
   deleteReviewLog,
-  insertReviewLogs,
+  insertReviewLog,
   updateCardSchedule,
 } from '@/services/storage/queries/cards';
 
@@ -20,15 +20,13 @@ export async function recordGrade(
 ): Promise<CardSchedule> {
   const schedule = scheduleCard(card, grade, now);
   await updateCardSchedule(connection, card.id, schedule);
-  await insertReviewLogs(connection, [
-    {
-      id: reviewLogId,
-      cardId: card.id,
-      grade,
-      reviewedAt: now,
-      newInterval: schedule.intervalDays,
-    },
-  ]);
+  await insertReviewLog(connection, {
+    id: reviewLogId,
+    cardId: card.id,
+    grade,
+    reviewedAt: now,
+    newInterval: schedule.intervalDays,
+  });
   await awardAchievements(connection, 'review', now);
   return schedule;
 }

@@ -1,7 +1,7 @@
 import type { Grade } from '@/lib/cards/schedule-card';
 import type { StatsPeriod } from '@/lib/stats/periods';
 import type { Connection } from '@/services/interfaces/database';
-import { cards, decks, reviewLogs } from '@/services/storage/schema/cards';
+import { reviewLogs } from '@/services/storage/schema/cards';
 import { readPeriodStats } from '@/services/use-cases/read-stats';
 
 import { createTestServices, type TestServices } from './create-test-services';
@@ -27,15 +27,11 @@ export async function insertSessions(services: TestServices, startTimes: string[
   for (const startTime of startTimes) await insertSession(services, startTime);
 }
 
-/** One review for each of `grades`, of a new card in a new deck, at the local time `time`. */
+/** One review for each of `grades` at the local time `time`. */
 export function insertReviews({ database, createId }: TestServices, time: string, grades: Grade[]) {
   const id = createId();
   const reviewedAt = new Date(time).getTime();
   return database.write(async (connection) => {
-    await connection.insert(decks).values({ id, name: id, createdAt: 0 });
-    await connection
-      .insert(cards)
-      .values({ id, deckId: id, front: 'Q', back: 'A', searchText: '', dueAt: 0, createdAt: 0 });
     await connection
       .insert(reviewLogs)
       .values(

@@ -40,11 +40,9 @@ CREATE TABLE `review_logs` (
 	`card_id` text NOT NULL,
 	`grade` integer NOT NULL,
 	`reviewed_at` integer NOT NULL,
-	`new_interval` integer NOT NULL,
-	FOREIGN KEY (`card_id`) REFERENCES `cards`(`id`) ON UPDATE no action ON DELETE cascade
+	`new_interval` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `review_logs_by_card` ON `review_logs` (`card_id`);--> statement-breakpoint
 CREATE INDEX `review_logs_by_time` ON `review_logs` (`reviewed_at`,`grade`);--> statement-breakpoint
 CREATE TABLE `entitlement` (
 	`id` integer PRIMARY KEY NOT NULL,

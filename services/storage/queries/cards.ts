@@ -14,7 +14,6 @@ const PAGE_SIZE = 50;
 // A row shows two lines of each side at most.
 const PREVIEW_LENGTH = 160;
 // 5 parameters a row, within SQLite's limit of 32,766 a statement.
-const REVIEW_LOG_BATCH_SIZE = 1000;
 const GLOB_WILDCARD_PATTERN = /[*?[]/g;
 
 /** GLOB scans a third faster than `instr`. A wildcard in brackets matches only itself. */
@@ -104,21 +103,12 @@ export async function insertCardRow(connection: Connection, card: Card): Promise
   await connection.insert(cards).values(card);
 }
 
-/** Foreign keys delete its review logs. */
 export async function deleteCardRow(connection: Connection, cardId: string): Promise<void> {
   await connection.delete(cards).where(eq(cards.id, cardId));
 }
 
-export function listReviewLogs(connection: Connection, cardId: string): Promise<ReviewLog[]> {
-  return connection.select().from(reviewLogs).where(eq(reviewLogs.cardId, cardId));
-}
-
-export async function insertReviewLogs(connection: Connection, logs: ReviewLog[]): Promise<void> {
-  for (let startIndex = 0; startIndex < logs.length; startIndex += REVIEW_LOG_BATCH_SIZE) {
-    await connection
-      .insert(reviewLogs)
-      .values(logs.slice(startIndex, startIndex + REVIEW_LOG_BATCH_SIZE));
-  }
+export async function insertReviewLog(connection: Connection, log: ReviewLog): Promise<void> {
+  await connection.insert(reviewLogs).values(log);
 }
 
 export async function deleteReviewLog(connection: Connection, reviewLogId: string): Promise<void> {

@@ -4,7 +4,7 @@ import { CARD_STAGES, type CardScope, type CardStage } from '@/lib/cards/card';
 import { ALL_DECKS_LABEL, type DeckFields } from '@/lib/cards/deck';
 import type { SubjectFields } from '@/lib/subjects/subject';
 import type { Connection } from '@/services/interfaces/database';
-import { cards, type Deck, decks, reviewLogs } from '@/services/storage/schema/cards';
+import { cards, type Deck, decks } from '@/services/storage/schema/cards';
 import { subjects } from '@/services/storage/schema/subjects';
 
 export type DeckWithSubject = DeckFields & { id: string; subject: SubjectFields | null };
@@ -125,10 +125,7 @@ export async function updateDeck(
   await connection.update(decks).set(fields).where(eq(decks.id, deckId));
 }
 
-/** Also deletes its cards and their review logs. */
+/** A foreign key deletes its cards. */
 export async function deleteDeckRow(connection: Connection, deckId: string): Promise<void> {
-  // One statement visits the logs in storage order; the cascade would visit them card by card.
-  const cardIds = connection.select({ id: cards.id }).from(cards).where(eq(cards.deckId, deckId));
-  await connection.delete(reviewLogs).where(inArray(reviewLogs.cardId, cardIds));
   await connection.delete(decks).where(eq(decks.id, deckId));
 }

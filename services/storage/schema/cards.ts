@@ -53,17 +53,13 @@ export const reviewLogs = sqliteTable(
   'review_logs',
   {
     id: text('id').primaryKey(),
-    cardId: text('card_id')
-      .notNull()
-      .references(() => cards.id, { onDelete: 'cascade' }),
+    /** Not a foreign key: a review stays in Stats after its card is deleted. */
+    cardId: text('card_id').notNull(),
     grade: integer('grade').$type<Grade>().notNull(),
     reviewedAt: integer('reviewed_at').notNull(),
     newInterval: integer('new_interval').notNull(),
   },
-  (table) => [
-    index('review_logs_by_card').on(table.cardId),
-    index('review_logs_by_time').on(table.reviewedAt, table.grade),
-  ],
+  (table) => [index('review_logs_by_time').on(table.reviewedAt, table.grade)],
 );
 
 export type Deck = typeof decks.$inferSelect;
