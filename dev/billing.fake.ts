@@ -13,7 +13,7 @@ export const FAKE_BILLING_MODES = [
 ] as const;
 
 /** How the store answers. `slow` completes a purchase after the app has stopped waiting. */
-export type FakeBillingMode = (typeof FAKE_BILLING_MODES)[number];
+type FakeBillingMode = (typeof FAKE_BILLING_MODES)[number];
 
 export type FakeSubscription = { productId: string; expiresAt: number };
 

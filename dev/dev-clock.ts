@@ -1,7 +1,6 @@
 import type { Clock, Lifecycle } from '@/services/types';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-
 export type DevClock = Clock & {
   /** Reports each move as a return to the foreground, which is how a phone's clock changes. */
   lifecycle: Lifecycle;

@@ -1,7 +1,7 @@
 import type { PlannedNotification } from '@/lib/notifications/planned-notification';
 import type { NotificationPermission, Notifications } from '@/services/interfaces/notifications';
 
-export type FakeNotifications = Notifications & {
+type FakeNotifications = Notifications & {
   getPending: () => PlannedNotification[];
   setPermission: (permission: NotificationPermission) => void;
   /** Sets the user's answer to the next system prompt. */

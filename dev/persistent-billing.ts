@@ -1,7 +1,6 @@
 import type { Clock } from '@/services/types';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-
 import { createFakeBilling, type FakeBilling, type FakeSubscription } from './billing.fake';
 
 const SUBSCRIPTION_STORAGE_KEY = 'dev.subscription';

@@ -1,4 +1,3 @@
-
 import { createDeviceAudio } from '@/services/device/audio';
 import { deviceLifecycle } from '@/services/device/lifecycle';
 import { deviceLocale } from '@/services/device/locale';

@@ -1,4 +1,4 @@
-export type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time, in order. A task that awaits a task on its own queue deadlocks. */
 export function createTaskQueue(): TaskQueue {

@@ -41,7 +41,7 @@ const PROBLEM_TEXTS = {
   },
 };
 
-export type BackupProblem = keyof typeof PROBLEM_TEXTS;
+type BackupProblem = keyof typeof PROBLEM_TEXTS;
 
 /** A file that cannot be restored. */
 export class BackupError extends RuleError {

@@ -6,7 +6,7 @@ import { DAY_MS, MINUTE_MS } from '@/lib/time/units';
 const DAYS_PER_YEAR = 365;
 
 /** "8 days", or "1.5 years" from a year on. */
-export function formatDays(dayCount: number): string {
+function formatDays(dayCount: number): string {
   if (dayCount < DAYS_PER_YEAR) return formatCount(dayCount, 'day');
   return formatCount(Number((dayCount / DAYS_PER_YEAR).toFixed(1)), 'year');
 }

@@ -38,7 +38,7 @@ export type ReviewSession = {
   laterTodayCount: number;
 };
 
-export type ReviewSummary = {
+type ReviewSummary = {
   /** The last grade of each card, most recent first. */
   latestEntries: ReviewEntry[];
   /** Cards that were never graded Again. */

@@ -3,7 +3,7 @@ import { DAY_MS, MINUTE_MS } from '@/lib/time/units';
 export const GRADES = { again: 0, hard: 1, good: 2, easy: 3 } as const;
 export type Grade = (typeof GRADES)[keyof typeof GRADES];
 
-export type CardProgress = { ease: number; intervalDays: number; reps: number; lapses: number };
+type CardProgress = { ease: number; intervalDays: number; reps: number; lapses: number };
 export type CardSchedule = CardProgress & { dueAt: number };
 
 const AGAIN_DELAY_MS = 10 * MINUTE_MS;

@@ -20,7 +20,7 @@ const MAX_SIDE_SHEET_WIDTH_RATIO = 0.56;
 /** Where the centre of the cards is, relative to the centre of the window, and their scale. */
 export type CardsTransform = { x: number; y: number; scale: number };
 
-export type ClockLayout = {
+type ClockLayout = {
   isLandscape: boolean;
   cardHeight: number;
   /** The lower edge of the cards, before any transform. */

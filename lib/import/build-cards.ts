@@ -6,7 +6,7 @@ import { convertHtmlToText, type SideContent } from './html';
 import type { MediaCounts, SkipReason } from './types';
 
 /** One outcome for a plain note, and one for each number of a cloze note. */
-export type NoteOutcomes = MediaCounts & { outcomes: (CardSides | SkipReason)[] };
+type NoteOutcomes = MediaCounts & { outcomes: (CardSides | SkipReason)[] };
 
 type NoteFormat = { isHtml: boolean; allowsCloze: boolean };
 

@@ -4,7 +4,7 @@ const HINT_SEPARATOR = '::';
 
 type OpenMarker = { opening: string; precedingText: string };
 
-export type ClozeRendering = { text: string; hiddenText: string };
+type ClozeRendering = { text: string; hiddenText: string };
 
 /** Returns the distinct cloze numbers of `text` in ascending order. */
 export function listClozeNumbers(text: string): number[] {

@@ -4,7 +4,7 @@ import {
   describePace,
   suggestDeckName,
 } from './describe-import';
-import { parseCardText } from './parse-cards';
+import { parseCards } from './parse-cards';
 
 it.each([
   [['Spanish::Verbs'], 'export.txt', 'Verbs'],
@@ -23,24 +23,24 @@ it.each([
   ['a = b', 'Split by “=”'],
   ['Word,Reading,Meaning\na,b,<b>c</b>', 'Split by comma · Columns 1 and 3 of 3 · HTML'],
 ])('describes the format of %j', (text, expectedDescription) => {
-  expect(describeFormat(parseCardText(text))).toBe(expectedDescription);
+  expect(describeFormat(parseCards(text))).toBe(expectedDescription);
 });
 
 it('counts the media that is left out', () => {
-  expect(describeDroppedContent(parseCardText('a<img src=a>\tb<img src=b>[sound:c]'))).toBe(
+  expect(describeDroppedContent(parseCards('a<img src=a>\tb<img src=b>[sound:c]'))).toBe(
     'Cards hold text only, so 2 images and 1 sound will be left out.',
   );
 });
 
 it('names the text of an unused column, also far down the file', () => {
-  const result = parseCardText(`${'a\tb\n'.repeat(1500)}dog\ta pet\tloyal\ncat\ta pet\taloof`);
+  const result = parseCards(`${'a\tb\n'.repeat(1500)}dog\ta pet\tloyal\ncat\ta pet\taloof`);
   expect(describeDroppedContent(result)).toBe(
     'Other columns will be left out of 2 rows, such as “loyal” on line 1,501.',
   );
 });
 
 it('does not count Anki metadata as left out', () => {
-  expect(describeDroppedContent(parseCardText('#tags column:3\na\tb\tverbs'))).toBeUndefined();
+  expect(describeDroppedContent(parseCards('#tags column:3\na\tb\tverbs'))).toBeUndefined();
 });
 
 it('counts a partial last day of a pace', () => {

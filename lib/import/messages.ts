@@ -5,7 +5,7 @@ import type { BinaryKind, ImportProblem } from './import-error';
 import { MAX_IMPORT_CARDS, MAX_IMPORT_MEGABYTES } from './limits';
 import type { SkipReason } from './types';
 
-export type ImportErrorMessage = { title: string; body: string };
+type ImportErrorMessage = { title: string; body: string };
 
 const SIDE_LIMIT = `${formatNumber(MAX_CARD_SIDE_LENGTH)} characters`;
 

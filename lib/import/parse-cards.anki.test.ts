@@ -1,11 +1,11 @@
-import { parseCardText } from './parse-cards';
+import { parseCards } from './parse-cards';
 
 const HTML_HEADER = '#separator:tab\n#html:true\n';
 
 describe('Anki directives', () => {
   it('takes the sides from the columns that hold no metadata', () => {
     const text = '#separator:Pipe\n#guid column:1\n#deck column:2\n"#g1"|Bio::Cells|ATP|energy';
-    expect(parseCardText(text)).toMatchObject({
+    expect(parseCards(text)).toMatchObject({
       cards: [{ front: 'ATP', back: 'energy' }],
       cardLines: [4],
       cardDeckNames: ['Bio::Cells'],
@@ -13,24 +13,24 @@ describe('Anki directives', () => {
   });
 
   it('reads directives that a spreadsheet saved with commas', () => {
-    const { cards } = parseCardText('#separator:tab,\n#html:true,\na<br>b,c');
+    const { cards } = parseCards('#separator:tab,\n#html:true,\na<br>b,c');
     expect(cards).toEqual([{ front: 'a\nb', back: 'c' }]);
   });
 
   it('reads directives inside a code fence', () => {
-    const { cards } = parseCardText('```\n#guid column:1\ng1\tATP\tenergy\n```');
+    const { cards } = parseCards('```\n#guid column:1\ng1\tATP\tenergy\n```');
     expect(cards).toEqual([{ front: 'ATP', back: 'energy' }]);
   });
 
   it('reports a comment and keeps a quoted front that starts with #', () => {
-    expect(parseCardText(`${HTML_HEADER}"#if"\tmacro\n# to learn`)).toMatchObject({
+    expect(parseCards(`${HTML_HEADER}"#if"\tmacro\n# to learn`)).toMatchObject({
       cards: [{ front: '#if', back: 'macro' }],
       skippedRows: [{ line: 4, reason: 'comment' }],
     });
   });
 
   it('keeps tags as text under #html:false', () => {
-    expect(parseCardText('#html:false\nx\t<b>y</b>').cards).toEqual([
+    expect(parseCards('#html:false\nx\t<b>y</b>').cards).toEqual([
       { front: 'x', back: '<b>y</b>' },
     ]);
   });
@@ -51,12 +51,12 @@ describe('HTML', () => {
     ['<span class=x>a', 'a'],
     ['x<hr id=answer>a', 'a'],
   ])('converts the back %j to text', (html, back) => {
-    expect(parseCardText(`${HTML_HEADER}x\t${html}`).cards).toEqual([{ front: 'x', back }]);
+    expect(parseCards(`${HTML_HEADER}x\t${html}`).cards).toEqual([{ front: 'x', back }]);
   });
 
   it('counts dropped media and skips a side that is only media', () => {
     const text = `${HTML_HEADER}a[sound:a.mp3]\tb<img src=b.png>\n<img src=c.png>\td`;
-    expect(parseCardText(text)).toMatchObject({
+    expect(parseCards(text)).toMatchObject({
       cards: [{ front: 'a', back: 'b' }],
       skippedRows: [{ line: 4, reason: 'media_only_front' }],
       droppedMedia: { imageCount: 1, soundCount: 1 },
@@ -64,13 +64,13 @@ describe('HTML', () => {
   });
 
   it('detects markup in an export without directives', () => {
-    expect(parseCardText('x\ta<br>b').cards).toEqual([{ front: 'x', back: 'a\nb' }]);
+    expect(parseCards('x\ta<br>b').cards).toEqual([{ front: 'x', back: 'a\nb' }]);
   });
 
   it.each(['<br>,line break', 'What does <br> do?,breaks', 'List<String>,a <b>list</b>'])(
     'keeps the tags that %j mentions',
     (text) => {
-      expect(parseCardText(text).appliedOptions.isHtml).toBe(false);
+      expect(parseCards(text).appliedOptions.isHtml).toBe(false);
     },
   );
 });
@@ -82,20 +82,20 @@ describe('cloze notes', () => {
     ['{{c1::a {{c2::b}}}} c', ['[...] c', 'a [...] c']],
     ['{{c1,2::a}}, {{c2::b}}', ['[...], b', '[...], [...]']],
   ])('makes one card for each number in %j', (text, expectedFronts) => {
-    expect(parseCardText(text).cards.map(({ front }) => front)).toEqual(expectedFronts);
+    expect(parseCards(text).cards.map(({ front }) => front)).toEqual(expectedFronts);
   });
 
   it('puts the complete text and the second field on the back', () => {
-    const { cards } = parseCardText('{{c1::Oslo::city}} is cold\tIn winter');
+    const { cards } = parseCards('{{c1::Oslo::city}} is cold\tIn winter');
     expect(cards).toEqual([{ front: '[city] is cold', back: 'Oslo is cold\n\nIn winter' }]);
   });
 
   it('keeps an unclosed marker as text', () => {
-    expect(parseCardText('{{c1::a\tb').cards).toEqual([{ front: '{{c1::a', back: 'b' }]);
+    expect(parseCards('{{c1::a\tb').cards).toEqual([{ front: '{{c1::a', back: 'b' }]);
   });
 
   it('skips a marker that hides only an image', () => {
-    const { skippedRows } = parseCardText(`${HTML_HEADER}Flag: {{c1::<img src=a.png>}}\t`);
+    const { skippedRows } = parseCards(`${HTML_HEADER}Flag: {{c1::<img src=a.png>}}\t`);
     expect(skippedRows).toEqual([{ line: 3, reason: 'media_only_back' }]);
   });
 });

@@ -1,14 +1,14 @@
-import { parseCardsInSteps, parseCardText } from './parse-cards';
+import { parseCards, parseCardsInSteps } from './parse-cards';
 
 describe('large input', () => {
   it('keeps multi-line fields and line numbers intact across steps', () => {
-    const { cards, cardLines } = parseCardText('x,"one\ntwo\nthree"\n'.repeat(5000));
+    const { cards, cardLines } = parseCards('x,"one\ntwo\nthree"\n'.repeat(5000));
     expect(new Set(cards.map(({ back }) => back))).toEqual(new Set(['one\ntwo\nthree']));
     expect(cardLines.at(-1)).toBe(14_998);
   });
 
   it('continues after a field that is longer than a step', () => {
-    const { cardLines } = parseCardText(`x,y\nz,"${'line\n'.repeat(20_000)}"\nv,w`);
+    const { cardLines } = parseCards(`x,y\nz,"${'line\n'.repeat(20_000)}"\nv,w`);
     expect(cardLines).toEqual([1, 20_003]);
   });
 

@@ -165,12 +165,7 @@ export function* parseCardsInSteps(
   }
 }
 
-/** Parses the bytes of a file. Duplicates are kept. Throws `ImportError`. */
-export function parseCards(bytes: Uint8Array, options?: ParseOptions): ParseResult {
-  return runSteps(parseCardsInSteps(bytes, options));
-}
-
-/** Parses pasted text. Duplicates are kept. Throws `ImportError`. */
-export function parseCardText(text: string, options?: ParseOptions): ParseResult {
-  return runSteps(parseCardsInSteps(text, options));
+/** Runs `parseCardsInSteps` to its end. Duplicates are kept. Throws `ImportError`. */
+export function parseCards(source: Uint8Array | string, options?: ParseOptions): ParseResult {
+  return runSteps(parseCardsInSteps(source, options));
 }

@@ -1,4 +1,4 @@
-import { parseCardText } from './parse-cards';
+import { parseCards } from './parse-cards';
 import { runSteps } from './run-steps';
 import { listSourceDecks, selectNewCards } from './select-cards';
 
@@ -6,7 +6,7 @@ const TWO_DECKS = 'Deck,Front,Back\nVerbs,ir,go\nNouns,sol,sun\nVerbs,sol,sun';
 
 describe('listSourceDecks', () => {
   it('counts the cards of each deck', () => {
-    expect(listSourceDecks(parseCardText(TWO_DECKS))).toEqual([
+    expect(listSourceDecks(parseCards(TWO_DECKS))).toEqual([
       { name: 'Verbs', cardCount: 2 },
       { name: 'Nouns', cardCount: 1 },
     ]);
@@ -15,7 +15,7 @@ describe('listSourceDecks', () => {
 
 describe('selectNewCards', () => {
   it('reports duplicates among the other skipped rows, by line', () => {
-    const result = parseCardText('ir,go\nsol,sun\nmar,\nsol,sun');
+    const result = parseCards('ir,go\nsol,sun\nmar,\nsol,sun');
     expect(runSteps(selectNewCards(result, [{ front: 'ir', back: 'go' }]))).toEqual({
       cards: [{ front: 'sol', back: 'sun' }],
       skippedRows: [
@@ -27,13 +27,13 @@ describe('selectNewCards', () => {
   });
 
   it('keeps a card that shares only its front', () => {
-    expect(
-      runSteps(selectNewCards(parseCardText('banco,bank\nbanco,bench'), [])).cards,
-    ).toHaveLength(2);
+    expect(runSteps(selectNewCards(parseCards('banco,bank\nbanco,bench'), [])).cards).toHaveLength(
+      2,
+    );
   });
 
   it('ignores the cards of decks that are not selected', () => {
-    expect(runSteps(selectNewCards(parseCardText(TWO_DECKS), [], ['Verbs'])).cards).toEqual([
+    expect(runSteps(selectNewCards(parseCards(TWO_DECKS), [], ['Verbs'])).cards).toEqual([
       { front: 'ir', back: 'go' },
       { front: 'sol', back: 'sun' },
     ]);

@@ -109,7 +109,7 @@ function detectRowSeparator(text: string, separator: string | undefined): string
 }
 
 /** A long line contains some dash or colon by chance. */
-function holdsManyCards(line: string, separator: string): boolean {
+function containsManyCards(line: string, separator: string): boolean {
   const isTooLong = !isTableSeparator(separator) && line.length > MAX_CARD_SIDE_LENGTH;
   return isTooLong || line.split(separator).length > MAX_SINGLE_LINE_CELLS;
 }
@@ -139,7 +139,7 @@ export function detectDialect(directives: Directives, options: ParseOptions): Di
   const isGuessed = !chosenSeparator && !declaredSeparator;
   const [firstRow = ''] = rows;
   const isUnlikely =
-    rows.length === 1 ? holdsManyCards(firstRow, separator) : splitsOffLabels(rows, separator);
+    rows.length === 1 ? containsManyCards(firstRow, separator) : splitsOffLabels(rows, separator);
   if (isGuessed && isUnlikely) throw new ImportError({ code: 'unknown_separator' });
 
   const supportsQuoting = rowSeparator === '\n' && !/["\n]/.test(separator);

@@ -43,7 +43,7 @@ export type ColumnPreview = { name: string | null; sample: string };
 export type MediaCounts = { imageCount: number; soundCount: number };
 
 /** The rows with text in unused columns; `line` and `excerpt` describe the first of them. */
-export type DroppedText = { rowCount: number; line: number; excerpt: string };
+type DroppedText = { rowCount: number; line: number; excerpt: string };
 
 export type ParseResult = {
   cards: CardSides[];

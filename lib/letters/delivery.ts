@@ -7,8 +7,8 @@ import { HOUR_MS } from '@/lib/time/units';
 export const MAX_DELIVERY_YEARS = 10;
 const NOTIFICATION_HOUR = 8;
 
-export type DeliveryRange = { minDate: LocalDate; maxDate: LocalDate };
-export type DeliveryShortcut = { id: string; label: string; date: LocalDate };
+type DeliveryRange = { minDate: LocalDate; maxDate: LocalDate };
+type DeliveryShortcut = { id: string; label: string; date: LocalDate };
 
 /** All that can be read of a letter before it is opened. */
 export type UnopenedLetter = { id: string; writtenAt: number; deliverAt: number };

@@ -12,7 +12,7 @@ export type PlannedNotification = {
 };
 
 // iOS retains at most 64 pending notifications; MAX_PENDING_COUNT leaves a margin.
-export const MAX_PENDING_COUNT = 60;
+const MAX_PENDING_COUNT = 60;
 
 /** The notifications to keep pending: future ones only, the timer's first, then the nearest. */
 export function selectPendingNotifications(

@@ -1,5 +1,5 @@
 export const FREE_DECK_COUNT = 3;
-export const FREE_WALLPAPER_COUNT = 1;
+const FREE_WALLPAPER_COUNT = 1;
 
 const FREE_CLOCK_THEME_IDS = ['charcoal', 'paper'];
 const FREE_SOUND_IDS = ['nature'];

@@ -5,7 +5,7 @@ import { addCalendarDays, type LocalDate, toLocalDate, toTimestamp } from '@/lib
 import type { ReminderTime } from './reminder-preference';
 
 /** A repeating trigger cannot skip a day, so each day gets its own notification. */
-export const REMINDER_DAY_COUNT = 14;
+const REMINDER_DAY_COUNT = 14;
 
 export const REMINDER_TEXT = {
   title: 'Time to study',

@@ -1,9 +1,9 @@
 import { sumValues } from './period-summary';
 
-export type Rectangle = { x: number; y: number; width: number; height: number };
+type Rectangle = { x: number; y: number; width: number; height: number };
 export type BarPlot = { width: number; height: number; maxValue: number };
 
-export const MAX_HEAT_LEVEL = 4;
+const MAX_HEAT_LEVEL = 4;
 
 const TICK_STEPS_MIN = [10, 15, 30, 60];
 const MAX_TICK_COUNT = 4;

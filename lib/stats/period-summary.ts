@@ -26,7 +26,7 @@ export type PeriodSummary = {
   slices: Slice[];
 };
 
-export const MAX_SLICE_COUNT = 6;
+const MAX_SLICE_COUNT = 6;
 
 const NO_SUBJECT_SLICE = { id: 'none', name: NO_SUBJECT_LABEL, color: '#736D67', archived: false };
 const OTHER_SLICE = { id: 'other', name: 'Other', color: '#BDB7AE', archived: false };

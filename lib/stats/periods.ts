@@ -42,7 +42,7 @@ export function getCalendarPosition(cellIndex: number): { row: number; column: n
 }
 
 /** The month `offset` months before the one that contains `date`. */
-export function getMonthRange(date: LocalDate, offset: number): DateRange {
+function getMonthRange(date: LocalDate, offset: number): DateRange {
   const year = Number(date.slice(0, 4));
   const monthIndex = Number(date.slice(5, 7)) - 1 - offset;
   return {

@@ -4,7 +4,7 @@ import { type Countdown, getEndTime, isAheadOfClock, resumeCountdown } from './c
 import type { TimerSettings } from './timer-settings';
 import { advancePhase, startPhase, type TimerPhase, type TimerState } from './timer-state';
 
-export type PhaseEnd = {
+type PhaseEnd = {
   phase: TimerPhase;
   countdown: Countdown;
   endedAt: number;

@@ -18,7 +18,7 @@ const POST_ROLL_SAMPLES = 16 * AAC_FRAME_SAMPLES;
 const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
 const REPRODUCIBLE_OUTPUT_ARGUMENTS = ['-fflags', '+bitexact', '-flags:a', '+bitexact', '-y'];
 
-export type Loudness = { integratedLufs: number; rangeLu: number; truePeakDecibels: number };
+type Loudness = { integratedLufs: number; rangeLu: number; truePeakDecibels: number };
 
 function runTool(
   tool: 'ffmpeg' | 'ffprobe',

@@ -3,7 +3,7 @@ import type { Lifecycle } from '@/services/types';
 const STEP_INTERVAL_MS = 40;
 
 /** Resolves when the volume reaches `targetVolume`, or when a later call replaces the fade. */
-export type FadeVolume = (targetVolume: number, durationMs: number) => Promise<void>;
+type FadeVolume = (targetVolume: number, durationMs: number) => Promise<void>;
 
 type Fade = { targetVolume: number; cancel: () => void };
 

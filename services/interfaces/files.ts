@@ -6,7 +6,7 @@ export type PickedFile = {
   readBytes: (offset: number, byteCount: number) => Promise<Uint8Array>;
 };
 
-export type ExportFile = {
+type ExportFile = {
   appendBytes: (bytes: Uint8Array) => Promise<void>;
   /** Completes the file and returns its URI for `Sharing`. */
   finish: () => Promise<string>;

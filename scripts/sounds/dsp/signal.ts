@@ -5,7 +5,7 @@ export type Signal = Float32Array;
 export type Stereo = readonly [left: Signal, right: Signal];
 
 /** `pan` runs from -1 (left) to 1 (right). */
-export type Placement = { startSeconds: number; gain: number; pan: number };
+type Placement = { startSeconds: number; gain: number; pan: number };
 
 export function convertSecondsToSamples(seconds: number): number {
   return Math.round(seconds * SAMPLE_RATE);

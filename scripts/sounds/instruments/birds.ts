@@ -10,7 +10,7 @@ import {
 } from '../dsp/signal';
 
 /** The pitch glides through three frequencies; `vibratoDepth` is a fraction of the pitch. */
-export type Syllable = {
+type Syllable = {
   frequencies: readonly [start: number, middle: number, end: number];
   seconds: number;
   pauseSeconds: number;

@@ -11,7 +11,7 @@ export function convertBeatToSeconds(beat: number): number {
 }
 
 /** MIDI notes: the root for the bass and a rootless voicing for the piano. */
-export type Chord = { root: number; voicing: readonly number[] };
+type Chord = { root: number; voicing: readonly number[] };
 
 const F_MINOR_9: Chord = { root: 41, voicing: [56, 60, 63, 67] };
 const B_FLAT_9: Chord = { root: 34, voicing: [56, 60, 62, 65] };
@@ -36,7 +36,7 @@ type BassNote = readonly [beat: number, lengthBeats: number, semitonesAboveRoot:
 type MelodyNote = readonly [barIndex: number, beat: number, lengthBeats: number, midiNote: number];
 
 /** One bar. Drum patterns have one character per sixteenth: a velocity digit, or "." for a rest. */
-export type Groove = {
+type Groove = {
   chordHits: readonly ChordHit[];
   strumSeconds: number;
   bassNotes: readonly BassNote[];
@@ -140,7 +140,7 @@ const SECTIONS: Section[] = [
   { chords: VERSE_CHORDS.slice(4), grooves: VERSE_GROOVES, melody: OUTRO_MELODY },
 ];
 
-export type Bar = { startBeat: number; chord: Chord; groove: Groove; melody: MelodyNote[] };
+type Bar = { startBeat: number; chord: Chord; groove: Groove; melody: MelodyNote[] };
 
 export const BARS: Bar[] = SECTIONS.flatMap(({ chords, grooves, melody }) =>
   chords.map((chord, barIndex) => ({
