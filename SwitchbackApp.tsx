@@ -4,14 +4,11 @@ import type { ReactNode } from 'react';
 import { AppProviders } from '@/components/shell/AppProviders';
 import type { Services } from '@/services/types';
 
-const ROUTES = require.context('./app');
+// One element for every render: when `ExpoRoot` renders again, it remounts all screens.
+const ROUTER = <ExpoRoot context={require.context('./app')} />;
 
 type Props = { services: Services };
 
 export function SwitchbackApp({ services }: Props): ReactNode {
-  return (
-    <AppProviders services={services}>
-      <ExpoRoot context={ROUTES} />
-    </AppProviders>
-  );
+  return <AppProviders services={services}>{ROUTER}</AppProviders>;
 }
