@@ -55,7 +55,7 @@ export function useDataQuery<Data>({
   });
 }
 
-export type DataPage<Item, Cursor> = { items: Item[]; nextCursor: Cursor | null };
+type DataPage<Item, Cursor> = { items: Item[]; nextCursor: Cursor | null };
 
 type PagedDataQueryOptions<Item, Cursor> = {
   key: unknown[];

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { ParseOptions } from '@/lib/import/types';
-import type { ImportSource } from '@/services/use-cases/preview-import';
+import type { ImportInput } from '@/services/use-cases/preview-import';
 
 import { type ImportResult, ImportResultPage } from './ImportResultPage';
 import { ImportSourcePage } from './ImportSourcePage';
@@ -13,12 +13,12 @@ type Props = { initialDeckId: string | undefined };
 /** Source, preview and result share one route, because a file cannot travel in a URL. */
 export function ImportFlow({ initialDeckId }: Props): ReactNode {
   const [pastedText, setPastedText] = useState('');
-  const [source, setSource] = useState<ImportSource | null>(null);
+  const [source, setSource] = useState<ImportInput | null>(null);
   const [options, setOptions] = useState<ParseOptions>({});
   const [result, setResult] = useState<ImportResult | null>(null);
   useDiscardGuard(pastedText.trim() !== '');
 
-  function handleSource(newSource: ImportSource): void {
+  function handleSource(newSource: ImportInput): void {
     setOptions({});
     setSource(newSource);
   }

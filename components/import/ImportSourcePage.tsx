@@ -12,12 +12,12 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { useDataMutation } from '@/hooks/use-data-mutation';
 import { MAX_IMPORT_MEGABYTES } from '@/lib/import/limits';
-import type { ImportSource } from '@/services/use-cases/preview-import';
+import type { ImportInput } from '@/services/use-cases/preview-import';
 
 type Props = {
   text: string;
   onChangeText: (text: string) => void;
-  onSubmit: (source: ImportSource) => void;
+  onSubmit: (source: ImportInput) => void;
 };
 
 const EXPORT_DIRECTIONS = {

@@ -9,7 +9,7 @@ import { suggestDeckName } from '@/lib/import/describe-import';
 import type { DailyPace } from '@/lib/import/spread-due-dates';
 import type { ParseOptions } from '@/lib/import/types';
 import type { ImportRequest } from '@/services/use-cases/import-cards';
-import type { ImportSource, PreviewSettings } from '@/services/use-cases/preview-import';
+import type { ImportInput, PreviewSettings } from '@/services/use-cases/preview-import';
 
 import { ImportFormatPage } from './ImportFormatPage';
 import { ImportListPage } from './ImportListPage';
@@ -22,7 +22,7 @@ import { SkippedRowItem } from './SkippedRowItem';
 import { SourceDecksPage } from './SourceDecksPage';
 
 type Props = {
-  source: ImportSource;
+  source: ImportInput;
   initialDeckId: string | undefined;
   options: ParseOptions;
   onChangeOptions: (options: ParseOptions) => void;

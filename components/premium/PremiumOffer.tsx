@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { useProducts, type useStoreActions } from '@/hooks/premium/use-store';
 import { useOnForeground } from '@/hooks/use-time';
-import { FREE_DECK_COUNT, type PaywallReason } from '@/lib/premium/limits';
+import { FREE_DECK_COUNT, type PremiumLimit } from '@/lib/premium/limits';
 import { BillingError, type BillingProduct } from '@/services/interfaces/billing';
 
 import { PaywallPage } from './PaywallPage';
@@ -15,7 +15,7 @@ import { PERIOD_TEXT, PlanPicker } from './PlanPicker';
 
 type Props = { reason: string | undefined; store: ReturnType<typeof useStoreActions> };
 
-const REASON_TEXT: Record<PaywallReason, string> = {
+const REASON_TEXT: Record<PremiumLimit, string> = {
   decks: `You’ve used your ${FREE_DECK_COUNT} free decks.`,
   wallpapers: 'You’ve used your free wallpaper.',
   clockThemes: 'That clock theme comes with Premium.',

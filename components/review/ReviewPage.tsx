@@ -13,7 +13,7 @@ import { AnswerButton, type AnswerOption } from './AnswerButton';
 import { ReviewCard, type ReviewCardProps } from './ReviewCard';
 import { useAnswerReveal } from './use-answer-reveal';
 
-export type ReviewTurn = ReviewCardProps & {
+type ReviewTurn = ReviewCardProps & {
   card: { id: string };
   answers: AnswerOption[];
   answeredCount: number;

@@ -6,7 +6,7 @@ import { useServices } from '@/context/ServicesContext';
 // would land on the other control. A deliberate answer takes longer than this.
 const MIN_STEP_INTERVAL_MS = 300;
 
-export type AnswerReveal = {
+type AnswerReveal = {
   isRevealed: boolean;
   revealAnswer: () => void;
   /** Calls `onAnswer`, unless the press is the second tap of a double tap. */

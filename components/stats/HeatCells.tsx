@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useColors } from '@/context/ThemeContext';
 import { createRectanglePath, getHeatLevel } from '@/lib/stats/chart-geometry';
 
-export type HeatCell = { x: number; y: number; value: number };
+type HeatCell = { x: number; y: number; value: number };
 
 type Props = {
   cells: HeatCell[];

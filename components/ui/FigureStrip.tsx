@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Panel } from './Panel';
 
-export type Figure = { value: string; label: string; accentIcon?: LucideIcon };
+type Figure = { value: string; label: string; accentIcon?: LucideIcon };
 
 type Props = { figures: Figure[] };
 

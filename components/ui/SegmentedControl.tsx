@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 
-export type Segment<Value> = { value: Value; label: string; isLocked?: boolean };
+type Segment<Value> = { value: Value; label: string; isLocked?: boolean };
 
 type Props<Value> = {
   /** What a screen reader calls the group. */

@@ -11,15 +11,13 @@ import { Panel } from './Panel';
 type Props = {
   icon: LucideIcon;
   label: string;
-  /** What a screen reader says, when `label` is abbreviated. */
-  spokenLabel?: string;
   onPress: () => void;
 };
 
 /** A link to another screen. Tiles in a row share its width. */
-export function ShortcutTile({ icon, label, spokenLabel = label, onPress }: Props): ReactNode {
+export function ShortcutTile({ icon, label, onPress }: Props): ReactNode {
   return (
-    <Panel label={spokenLabel} onPress={onPress} style={styles.tile}>
+    <Panel label={label} onPress={onPress} style={styles.tile}>
       <Icon icon={icon} color="textSecondary" size={18} />
       <AppText variant="caption" weight="semibold" numberOfLines={2} style={styles.label}>
         {label}

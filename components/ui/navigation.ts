@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import type { PaywallReason } from '@/lib/premium/limits';
+import type { PremiumLimit } from '@/lib/premium/limits';
 
 /** Returns to the previous screen, or to Focus when a deep link opened this one. */
 export function goBack(): void {
@@ -8,6 +8,6 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-export function openPaywall(reason?: PaywallReason): void {
+export function openPaywall(reason?: PremiumLimit): void {
   router.navigate({ pathname: '/paywall', params: reason ? { reason } : {} });
 }

@@ -21,7 +21,7 @@ export const REVIEW_QUERY_PREFIX = 'review';
 
 type SessionCommand = (services: Services, session: ReviewSession) => Promise<ReviewSession>;
 
-export type ReviewControls = {
+type ReviewControls = {
   sessionQuery: UseQueryResult<ReviewSession>;
   submitGrade: (cardId: string, grade: Grade) => void;
   undoLastGrade: () => void;

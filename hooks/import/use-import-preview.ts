@@ -3,7 +3,7 @@ import { useId, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import {
-  type ImportSource,
+  type ImportInput,
   previewImport,
   type PreviewOutcome,
   type PreviewSettings,
@@ -17,7 +17,7 @@ type ImportPreviewState = {
 
 /** `source` must stay the same while the component is mounted. New `settings` cancel a running preview. */
 export function useImportPreview(
-  source: ImportSource,
+  source: ImportInput,
   settings: PreviewSettings,
 ): ImportPreviewState {
   const services = useServices();

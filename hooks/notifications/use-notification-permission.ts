@@ -7,7 +7,7 @@ import { reportFailure } from '@/hooks/use-data-mutation';
 import { syncNotifications } from '@/services/use-cases/sync-notifications';
 
 /** Why the app needs notifications, shown before the system prompt. */
-export type PermissionReason = { title: string; message: string };
+type PermissionReason = { title: string; message: string };
 
 type NotificationPermissionFlow = {
   /** True once the permission is known not to be granted. It is read again on foreground. */

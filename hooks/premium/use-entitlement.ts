@@ -5,7 +5,7 @@ import { describePlan, type PlanDescription } from '@/lib/premium/describe-plan'
 import { type Entitlement, getGracePeriodEnd, isPremiumActive } from '@/lib/premium/entitlement';
 import { readEntitlement } from '@/services/storage/queries/entitlement';
 
-export type PremiumStatus = {
+type PremiumStatus = {
   entitlement: Entitlement | null;
   isPremium: boolean;
   plan: PlanDescription;

@@ -6,12 +6,12 @@ const FREE_SOUND_IDS = ['nature'];
 const FREE_STATS_PERIODS = ['day', 'week'];
 
 /** The limit that opened the Paywall. */
-export type PaywallReason = 'decks' | 'wallpapers' | 'clockThemes' | 'sounds' | 'stats';
+export type PremiumLimit = 'decks' | 'wallpapers' | 'clockThemes' | 'sounds' | 'stats';
 
 export class PremiumRequiredError extends Error {
-  readonly reason: PaywallReason;
+  readonly reason: PremiumLimit;
 
-  constructor(reason: PaywallReason) {
+  constructor(reason: PremiumLimit) {
     super(`The free limit for "${reason}" requires Premium`);
     this.name = 'PremiumRequiredError';
     this.reason = reason;

@@ -11,7 +11,7 @@ import { runPendingSteps } from './pending-steps';
 
 const DELETION_STEP_NAMES = PENDING_STEP_NAMES.filter((name) => name !== 'revertPreferences');
 
-async function journalDeletion(connection: Connection): Promise<void> {
+async function recordPendingDeletion(connection: Connection): Promise<void> {
   await deletePendingSteps(connection, ['revertPreferences']);
   await insertPendingSteps(
     connection,
@@ -31,7 +31,7 @@ async function cancelUnstartedDeletion(connection: Connection): Promise<void> {
 export async function deleteAllData(services: Services): Promise<boolean> {
   const { audio, database } = services;
   await audio.stopAmbient();
-  await database.write(journalDeletion);
+  await database.write(recordPendingDeletion);
   try {
     return await runPendingSteps(services);
   } catch (error) {

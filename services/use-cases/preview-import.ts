@@ -17,7 +17,7 @@ import { readDeckSides } from '@/services/storage/queries/read-deck-sides';
 import type { Services } from '@/services/types';
 
 /** A file, or pasted text. */
-export type ImportSource = PickedFile | string;
+export type ImportInput = PickedFile | string;
 
 export type PreviewSettings = {
   /** Only the options that the user changed; the others are detected. */
@@ -46,7 +46,7 @@ export type PreviewOutcome = {
 /** The share of the progress bar that parsing takes; finding duplicates takes the rest. */
 const PARSE_SHARE = 0.8;
 
-async function readSource(source: ImportSource): Promise<Uint8Array | string> {
+async function readSource(source: ImportInput): Promise<Uint8Array | string> {
   if (typeof source === 'string') return source;
   assertByteCount(source.byteCount);
   return source.readBytes(0, source.byteCount);
@@ -78,7 +78,7 @@ export async function previewImport(
     deckNames,
     signal,
     onProgress,
-  }: PreviewSettings & TaskControls & { source: ImportSource },
+  }: PreviewSettings & TaskControls & { source: ImportInput },
 ): Promise<PreviewOutcome> {
   let encodingSample: Uint8Array | null = null;
   let excerpt = '';

@@ -14,12 +14,12 @@ import type { Services } from '@/services/types';
 
 import { recordGrade, revertGrade } from './record-grade';
 
-type SessionState = Pick<ReviewSession, 'scope' | 'earlyReview' | 'history' | 'card'>;
+type ReviewState = Pick<ReviewSession, 'scope' | 'earlyReview' | 'history' | 'card'>;
 
 /** Recounts the queue. `state.card` stays the current card for as long as it is in the queue. */
 async function readSession(
   connection: Connection,
-  state: SessionState,
+  state: ReviewState,
   now: number,
 ): Promise<ReviewSession> {
   const { scope } = state;
@@ -39,7 +39,7 @@ async function readSession(
 
 export function refreshReview(
   { database, clock }: Services,
-  state: SessionState,
+  state: ReviewState,
 ): Promise<ReviewSession> {
   return database.read((connection) => readSession(connection, state, clock.now()));
 }

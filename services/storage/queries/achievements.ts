@@ -11,7 +11,7 @@ import { sessions } from '@/services/storage/schema/sessions';
 
 import { getSessionTotals, listStudyDates } from './session-totals';
 
-export type EarnedAchievement = typeof achievements.$inferSelect;
+type EarnedAchievement = typeof achievements.$inferSelect;
 
 // No rule has a higher target, and an unbounded count would scan years of reviews.
 const MAX_COUNTED_REVIEWS = 100;

@@ -11,7 +11,7 @@ import { selectCardCount, selectFirstDueAt } from './decks';
 
 // A scoped query starts from `decks` and seeks `cards_by_due`. The forecast seeks `cards_by_time`.
 
-export type CardQueue = { scope: CardScope; earlyReview?: EarlyReview | null };
+type CardQueue = { scope: CardScope; earlyReview?: EarlyReview | null };
 export type ForecastDay = { date: LocalDate; cardCount: number };
 
 const FORECAST_DAY_COUNT = 7;

@@ -5,7 +5,7 @@ import { createCardSearchText } from '@/lib/cards/search-text';
 import type { Connection } from '@/services/interfaces/database';
 import { cards } from '@/services/storage/schema/cards';
 
-export type NewCard = CardSides & { id: string; dueAt: number };
+type NewCard = CardSides & { id: string; dueAt: number };
 
 const BATCH_SIZE = 1000;
 
