@@ -5,9 +5,10 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
 import { Panel } from '@/components/ui/Panel';
+import { PanelHeader } from '@/components/ui/PanelHeader';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { RowCounts } from '@/lib/backup/backup-format';
-import { formatNumber } from '@/lib/text/format-count';
+import { createCountFigure } from '@/lib/text/count-figure';
 
 const NOUNS_BY_TABLE_NAME = {
   subjects: 'subject',
@@ -35,22 +36,18 @@ export function DataSummary({ icon, tint, title, subtitle, rowCounts }: Props): 
   const styles = useStyles();
   return (
     <Panel>
-      <View style={styles.header}>
-        <IconTile icon={icon} tint={tint} />
-        <View style={styles.headerText}>
-          <AppText role="heading" variant="headline">
-            {title}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
-        </View>
-      </View>
+      <PanelHeader
+        title={title}
+        subtitle={subtitle}
+        leading={<IconTile icon={icon} tint={tint} />}
+      />
       <View style={styles.grid}>
         {Object.entries(NOUNS_BY_TABLE_NAME).map(([tableName, noun]) => {
           const rowCount = rowCounts?.[tableName];
-          const value = rowCount === undefined ? '–' : formatNumber(rowCount);
-          const label = rowCount === 1 ? noun : `${noun}s`;
+          const { value, label } =
+            rowCount === undefined
+              ? { value: '–', label: `${noun}s` }
+              : createCountFigure(rowCount, noun);
           return (
             <View
               key={noun}
@@ -79,8 +76,6 @@ export function DataSummary({ icon, tint, title, subtitle, rowCounts }: Props): 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  headerText: { flex: 1 },
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -7,10 +7,9 @@ import { Image, StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { PickerTile, TILE_HEIGHT, TILE_INSET } from '@/components/ui/PickerTile';
 import { useWallpaperActions } from '@/hooks/clock/use-wallpaper-actions';
 import type { Wallpaper } from '@/services/use-cases/wallpapers';
-
-import { PickerTile, TILE_HEIGHT, TILE_INSET } from './PickerTile';
 
 type Props = {
   wallpapers: Wallpaper[];

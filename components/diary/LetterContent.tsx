@@ -8,7 +8,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useColors, useThemeScheme } from '@/context/ThemeContext';
 import { useToday } from '@/hooks/use-time';
 import { formatSender } from '@/lib/letters/format-letter';
-import { formatNumber } from '@/lib/text/format-count';
+import { createCountFigure } from '@/lib/text/count-figure';
 import { formatLocalDate, formatMinutes } from '@/lib/time/format-time';
 import { countDaysBetween, toLocalDate } from '@/lib/time/local-date';
 import type { OpenedLetter } from '@/services/storage/queries/letters';
@@ -62,8 +62,8 @@ export function LetterContent({ letter, isAnimated }: Props): ReactNode {
       <FigureStrip
         figures={[
           { value: formatMinutes(totalMinutes), label: 'studied' },
-          { value: formatNumber(sessionCount), label: sessionCount === 1 ? 'session' : 'sessions' },
-          { value: formatNumber(dayCount), label: dayCount === 1 ? 'day' : 'days' },
+          createCountFigure(sessionCount, 'session'),
+          createCountFigure(dayCount, 'day'),
         ]}
       />
     </Animated.View>

@@ -6,7 +6,8 @@ import { FigureStrip } from '@/components/ui/FigureStrip';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { toWholePercent } from '@/lib/goals/exam-countdown';
-import { formatCount, formatNumber } from '@/lib/text/format-count';
+import { createCountFigure } from '@/lib/text/count-figure';
+import { formatCount } from '@/lib/text/format-count';
 import { formatMinutes } from '@/lib/time/format-time';
 import type { ExamDetail } from '@/services/storage/queries/exam-detail';
 
@@ -38,7 +39,7 @@ export function ExamSubjectSummary({ detail, isCompleted }: Props): ReactNode {
 
   const figures = [
     { value: formatMinutes(totalMinutes), label: 'studied' },
-    { value: formatNumber(sessionCount), label: sessionCount === 1 ? 'session' : 'sessions' },
+    createCountFigure(sessionCount, 'session'),
   ];
   if (cardCount > 0) {
     figures.push({ value: `${toWholePercent(learnedCount / cardCount)}%`, label: 'cards learned' });

@@ -2,7 +2,8 @@ import { PixelRatio } from 'react-native';
 
 import { formatPeriodLabel } from '@/lib/stats/format-stats';
 import { countCharacters } from '@/lib/text/count-characters';
-import { formatCount, formatNumber } from '@/lib/text/format-count';
+import { createCountFigure } from '@/lib/text/count-figure';
+import { formatCount } from '@/lib/text/format-count';
 import { formatLocalDate } from '@/lib/time/format-time';
 import { SHARE_IMAGE_SIZE, type ShareSummary } from '@/services/use-cases/share-card';
 
@@ -42,7 +43,7 @@ export function listCardFigures({
   topSubjectName,
 }: ShareSummary): CardFigure[] {
   return [
-    { value: formatNumber(sessionCount), label: sessionCount === 1 ? 'session' : 'sessions' },
+    createCountFigure(sessionCount, 'session'),
     { value: formatCount(currentStreak, 'day'), label: 'streak' },
     { value: topSubjectName ?? 'None yet', label: 'top subject' },
   ];

@@ -1,25 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
+import { PanelHeader } from '@/components/ui/PanelHeader';
 
 type Props = { title: string; subtitle: string; trailing?: ReactNode; children: ReactNode };
 
-export function ChartPanel({ title, subtitle, trailing, children }: Props): ReactNode {
+export function ChartPanel({ children, ...headerProps }: Props): ReactNode {
   return (
     <Panel style={styles.panel}>
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <AppText role="heading" variant="headline">
-            {title}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
-        </View>
-        {trailing}
-      </View>
+      <PanelHeader {...headerProps} />
       {children}
     </Panel>
   );
@@ -27,6 +17,4 @@ export function ChartPanel({ title, subtitle, trailing, children }: Props): Reac
 
 const styles = StyleSheet.create({
   panel: { gap: 14 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  titles: { flex: 1 },
 });

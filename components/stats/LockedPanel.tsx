@@ -16,7 +16,7 @@ type Props = { chart: PremiumChart };
 const PROMPTS = {
   month: {
     title: 'See the whole month',
-    message: 'Every day at a glance, coloured by subject',
+    message: 'Every day, coloured by subject',
     buttonLabel: 'Unlock Month',
     height: 360,
   },

@@ -15,6 +15,7 @@ import { createBarLabels } from '@/lib/stats/bar-labels';
 import { formatPeriodLabel } from '@/lib/stats/format-stats';
 import { getBarSlices } from '@/lib/stats/period-summary';
 import type { Streaks } from '@/lib/stats/streaks';
+import { createCountFigure } from '@/lib/text/count-figure';
 import { formatCount, formatNumber } from '@/lib/text/format-count';
 import type { LocalDate } from '@/lib/time/local-date';
 import type { PeriodStats } from '@/services/use-cases/read-stats';
@@ -51,7 +52,7 @@ export function PeriodSection({ stats, streaks, firstActivityDate, navigation }:
       />
       <FigureStrip
         figures={[
-          { value: formatNumber(sessionCount), label: sessionCount === 1 ? 'session' : 'sessions' },
+          createCountFigure(sessionCount, 'session'),
           {
             value: formatNumber(streaks.currentStreak),
             label: 'current streak',

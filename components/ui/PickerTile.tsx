@@ -1,15 +1,21 @@
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { PressableScale } from '@/components/ui/PressableScale';
 import { RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { PressableScale } from './PressableScale';
 
 type Props = {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-  caption?: ReactNode;
+  /** Shows `label` under the preview. */
+  hasCaption?: boolean;
+  isLocked?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
@@ -26,7 +32,8 @@ export function PickerTile({
   label,
   isSelected,
   onPress,
-  caption,
+  hasCaption,
+  isLocked,
   style,
   children,
 }: Props): ReactNode {
@@ -34,15 +41,27 @@ export function PickerTile({
   return (
     <PressableScale
       role="radio"
-      aria-label={label}
+      aria-label={isLocked ? `${label}, Premium` : label}
       aria-checked={isSelected}
+      isRepeatable={!isLocked}
       onPress={onPress}
       style={style}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <View style={styles.preview}>{children}</View>
       </View>
-      {caption}
+      {hasCaption && (
+        <View style={styles.caption}>
+          {isLocked && <Icon icon={Lock} color="textSecondary" size={12} />}
+          <AppText
+            variant="caption"
+            color={isSelected ? 'text' : 'textSecondary'}
+            maxFontSizeMultiplier={1.4}
+          >
+            {label}
+          </AppText>
+        </View>
+      )}
     </PressableScale>
   );
 }
@@ -62,5 +81,12 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     borderRadius: RADIUS.small,
     backgroundColor: colors.surfaceRaised,
+  },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    marginTop: 2,
   },
 }));
