@@ -36,5 +36,7 @@ export function useStackOptions(): GetStackOptions {
     contentStyle: { backgroundColor: colors.background },
     animation: isMotionReduced ? 'none' : getRouteAnimation(route.name),
     animationDuration: 280,
+    // From iOS 26 the back swipe starts anywhere by default, and would take over a slider's drag.
+    fullScreenGestureEnabled: false,
   });
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Modal, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { PAGE_INSET, RADIUS } from '@/constants/layout';
@@ -29,7 +29,8 @@ export function ConfirmationModal({ confirmation, onAnswer }: Props): ReactNode 
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      // iOS cannot present a dialog while the previous one is animating out.
+      animationType={isMotionReduced || Platform.OS === 'ios' ? 'none' : 'fade'}
       // An iPhone modal is portrait-only unless told otherwise.
       supportedOrientations={[width > height ? 'landscape' : 'portrait']}
       onRequestClose={() => onAnswer(false)}
