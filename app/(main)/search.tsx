@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { CardList } from '@/components/cards/CardList';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NotFoundPage } from '@/components/ui/NotFoundPage';
 import { Page } from '@/components/ui/Page';
 import { TextField } from '@/components/ui/TextField';
 import { useDecks, useScopeName } from '@/hooks/cards/use-decks';
@@ -17,6 +18,8 @@ export default function SearchRoute(): ReactNode {
   const decks = useDecks().data;
   const isSingleDeck = deckId !== undefined;
   const scopeName = useScopeName({ deckId }).data;
+
+  if (scopeName === null) return <NotFoundPage itemName="deck" />;
 
   return (
     <Page title={scopeName ?? undefined} body="fixed">
