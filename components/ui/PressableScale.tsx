@@ -1,8 +1,10 @@
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-import { DOUBLE_TAP_INTERVAL_MS, PRESSED_SCALE, SPRING_CONFIG } from '@/constants/motion';
+import { PRESSED_SCALE, SPRING_CONFIG } from '@/constants/motion';
+
+import { useDoubleTapGuard } from './use-double-tap-guard';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -22,21 +24,14 @@ export function PressableScale({
   ...pressableProps
 }: Props): ReactNode {
   const scale = useSharedValue(1);
-  const lastPressTime = useRef(-Infinity);
+  const acceptPress = useDoubleTapGuard(isRepeatable);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-
-  function handlePress(): void {
-    const pressTime = performance.now();
-    if (!isRepeatable && pressTime - lastPressTime.current < DOUBLE_TAP_INTERVAL_MS) return;
-    lastPressTime.current = pressTime;
-    onPress();
-  }
 
   return (
     <AnimatedPressable
       role="button"
       {...pressableProps}
-      onPress={handlePress}
+      onPress={(event) => acceptPress(event) && onPress()}
       onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING_CONFIG))}
       onPressOut={(event) => {
         scale.set(withSpring(1, SPRING_CONFIG));
