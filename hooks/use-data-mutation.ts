@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import { openPaywall } from '@/components/ui/navigation';
-import { showToast } from '@/components/ui/toast';
+import { showToast, type ToastContent } from '@/components/ui/toast';
 import { useServices } from '@/context/ServicesContext';
 import { RuleError } from '@/lib/errors';
 import { PremiumRequiredError } from '@/lib/premium/limits';
@@ -13,6 +13,8 @@ import { invalidateData } from './query-client';
 type DataMutationOptions<Input, Result> = {
   /** Shown when the write fails unexpectedly, such as "Couldn’t save the subject." */
   failureMessage: string;
+  /** Labels an action on the failure toast that repeats the call, when no control is left for it. */
+  retryLabel?: string;
   /** Runs even if the component has unmounted, so an Undo toast can outlive its screen. */
   onSuccess?: (result: Result, input: Input) => void;
 };
@@ -24,21 +26,25 @@ export type DataMutation<Input> = {
 };
 
 /** Tells the user why an action failed: with the Paywall, the rule's message or `failureMessage`. */
-export function reportFailure(error: unknown, failureMessage: string): void {
+export function reportFailure(
+  error: unknown,
+  failureMessage: string,
+  action?: ToastContent['action'],
+): void {
   if (error instanceof PremiumRequiredError) {
     openPaywall(error.reason);
   } else if (error instanceof RuleError) {
     showToast({ message: error.userMessage, isError: true });
   } else {
     console.error(error);
-    showToast({ message: `${failureMessage} Please try again.`, isError: true });
+    showToast({ message: `${failureMessage} Please try again.`, isError: true, action });
   }
 }
 
 /** Runs a use case, reports its failure and refreshes the data on screen. */
 export function useDataMutation<Input = void, Result = void>(
   runUseCase: (services: Services, input: Input) => Promise<Result>,
-  { failureMessage, onSuccess }: DataMutationOptions<Input, Result>,
+  { failureMessage, retryLabel, onSuccess }: DataMutationOptions<Input, Result>,
 ): DataMutation<Input> {
   const services = useServices();
   const queryClient = useQueryClient();
@@ -48,7 +54,12 @@ export function useDataMutation<Input = void, Result = void>(
   const mutation = useMutation({
     mutationFn: (input: Input) => runUseCase(services, input),
     onSuccess: (result, input) => onSuccess?.(result, input),
-    onError: (error) => reportFailure(error, failureMessage),
+    onError: (error, input): void =>
+      reportFailure(
+        error,
+        failureMessage,
+        retryLabel ? { label: retryLabel, onPress: () => startMutation(input) } : undefined,
+      ),
     onSettled: () => {
       isWritingRef.current = false;
       return invalidateData(queryClient);

@@ -11,6 +11,7 @@ export function useDeleteCard(onDeleted: () => void): (cardId: string) => void {
   const queryClient = useQueryClient();
   const restoreMutation = useDataMutation(restoreCard, {
     failureMessage: 'Couldn’t bring the card back.',
+    retryLabel: 'Undo',
     // The toast can be showing over a review, which does not follow the data queries.
     onSuccess: () => void queryClient.invalidateQueries({ queryKey: [REVIEW_QUERY_PREFIX] }),
   });

@@ -14,6 +14,7 @@ export function useHistoryDays(): UseInfiniteQueryResult<HistoryDay[]> {
 export function useDeleteSession(): DataMutation<string> {
   const restoration = useDataMutation(restoreSession, {
     failureMessage: 'Couldn’t restore the session.',
+    retryLabel: 'Undo',
   });
   return useDataMutation(deleteSession, {
     failureMessage: 'Couldn’t delete the session.',

@@ -58,12 +58,13 @@ export async function addWallpaper(services: Services): Promise<PhotoPickResult[
       // Premium can lapse while the picker is open.
       await assertCanAddWallpaper(connection, services);
       await insertWallpaperRow(connection, { id, fileName, createdAt: clock.now() });
+      // Inside the transaction, so that a retry after its failure does not add a second copy.
+      await preferences.update('clock', { wallpaperId: id });
     });
   } catch (error) {
     await wallpaperFiles.deleteFile(fileName);
     throw error;
   }
-  await preferences.update('clock', { wallpaperId: id });
   return photo.status;
 }
 

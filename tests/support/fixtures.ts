@@ -53,7 +53,7 @@ export async function expirePremium(services: TestServices) {
 }
 
 /** Makes the next statement that matches `pattern` fail, and silences the resulting error log. */
-export function failNextStatement(services: TestServices, pattern = /^(insert|update|delete)/i) {
+export function failNextStatement(services: TestServices, pattern = /^\s*(insert|update|delete)/i) {
   const runStatement = services.sql.run;
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   services.sql.run = (statement, parameters) => {
