@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { CardsEmptyState } from '@/components/cards/CardsEmptyState';
 import { DeckList } from '@/components/cards/DeckList';
 import { openDeckRoute } from '@/components/cards/navigation';
+import { PromoBanner } from '@/components/premium/PromoBanner';
 import { IconButton } from '@/components/ui/IconButton';
 import { openPaywall } from '@/components/ui/navigation';
 import { Page } from '@/components/ui/Page';
@@ -51,11 +52,14 @@ export default function CardsRoute(): ReactNode {
           decks.length > 0 ? (
             <DeckList decks={decks} />
           ) : (
-            <CardsEmptyState
-              title="No decks yet — create one"
-              createLabel="New deck"
-              onCreate={handleNewDeck}
-            />
+            <>
+              <CardsEmptyState
+                title="No decks yet — create one"
+                createLabel="New deck"
+                onCreate={handleNewDeck}
+              />
+              <PromoBanner benefit="unlimited decks" />
+            </>
           )
         }
       </QueryContent>
