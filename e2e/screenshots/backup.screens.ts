@@ -36,6 +36,7 @@ test('restore', async ({ page }) => {
 
 test('delete all data', async ({ page }) => {
   await openApp(page, '/delete-data?data=sample&premium=1');
+  await page.getByRole('group', { name: '4 subjects' }).waitFor();
   await captureScreen(page, 'backup-delete');
 
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');

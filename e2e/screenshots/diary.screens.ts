@@ -1,8 +1,11 @@
 import { captureScreen } from '@/e2e/support/capture-screen';
 import { openApp, openEmptyApp, pressControl, test } from '@/e2e/support/test';
 
+const LONGEST_TITLE = '線形代数と微分方程式'.repeat(8);
+
 test('a delivered letter, from the list to the page', async ({ page }) => {
   await openApp(page, '/diary?data=sample');
+  await page.getByText('A letter has arrived').waitFor();
   await captureScreen(page, 'diary-list');
 
   await pressControl(page, /^Open, A letter has arrived/);
@@ -13,17 +16,21 @@ test('a delivered letter, from the list to the page', async ({ page }) => {
   await captureScreen(page, 'diary-letter');
 });
 
-test('no letters, then writing and sealing one', async ({ page }) => {
+test('no letters, and the letter form', async ({ page }) => {
   await openEmptyApp(page, '/diary');
   await captureScreen(page, 'diary-empty');
 
   await pressControl(page, 'Write a letter');
   await captureScreen(page, 'diary-form-empty');
 
-  await page.getByLabel('Title', { exact: true }).fill('線形代数と微分方程式'.repeat(8));
+  await page.getByLabel('Title', { exact: true }).fill(LONGEST_TITLE);
   await pressControl(page, 'Seal letter');
   await captureScreen(page, 'diary-form-errors');
+});
 
+test('a letter with the longest title, from sealing to opening', async ({ page }) => {
+  await openEmptyApp(page, '/diary/new');
+  await page.getByLabel('Title', { exact: true }).fill(LONGEST_TITLE);
   await page.getByLabel('Letter', { exact: true }).fill('ابدأ بخطوة صغيرة. '.repeat(40));
   await pressControl(page, 'In a month', 'radio');
   await pressControl(page, 'Seal letter');

@@ -3,11 +3,6 @@ import type { Page } from '@playwright/test';
 import { captureScreen } from '@/e2e/support/capture-screen';
 import { expect, openApp, openEmptyApp, pressControl, test } from '@/e2e/support/test';
 
-const TABLET_VIEWPORTS = [
-  { width: 1024, height: 768 },
-  { width: 768, height: 1024 },
-];
-
 // With Reduce Motion the climber is at its final position in every capture.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
@@ -18,6 +13,7 @@ async function reopenAppOn(page: Page, date: string) {
 
 test('goals with sample data', async ({ page }) => {
   await openApp(page, '/goals?data=sample');
+  await page.getByText('Chemistry final').waitFor();
   await captureScreen(page, 'goals-list');
 
   await pressControl(page, /^Chemistry final/);
@@ -26,14 +22,6 @@ test('goals with sample data', async ({ page }) => {
   await pressControl(page, 'Edit exam');
   await pressControl(page, 'Delete exam');
   await captureScreen(page, 'goals-delete');
-});
-
-test('goals on a tablet', async ({ page }) => {
-  await openApp(page, '/goals?data=sample');
-  await captureScreen(page, 'goals-list', TABLET_VIEWPORTS);
-
-  await pressControl(page, /^Chemistry final/);
-  await captureScreen(page, 'goals-detail', TABLET_VIEWPORTS);
 });
 
 test('the exam form', async ({ page }) => {

@@ -5,6 +5,9 @@ import { openApp, openEmptyApp, pressControl, test } from '@/e2e/support/test';
 
 const TEMPLATE_NAMES = ['Summit', 'Paper', 'Bars'];
 
+// With Reduce Motion a sheet is at its final position after each change of viewport.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 /** Saves the image that each template exports, as `screenshots/exports/<name>-<template>.png`. */
 async function exportTemplates(page: Page, name: string) {
   for (const templateName of TEMPLATE_NAMES) {
@@ -41,6 +44,7 @@ test('Premium stats', async ({ page }) => {
 
 test('free stats', async ({ page }) => {
   await openApp(page, '/stats?data=sample');
+  await page.getByText('current streak').waitFor();
   await captureScreen(page, 'stats-free-week');
 
   await scrollToEnd(page);
@@ -52,6 +56,7 @@ test('free stats', async ({ page }) => {
 
 test('no sessions', async ({ page }) => {
   await openEmptyApp(page, '/stats');
+  await page.getByText('No sessions yet').waitFor();
   await captureScreen(page, 'stats-empty');
 
   await pressControl(page, 'History');
