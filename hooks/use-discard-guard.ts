@@ -14,16 +14,16 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const isReleasedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const canLeave =
-      isReleasedRef.current ||
-      (await requestConfirmation({
-        title: 'Discard your changes?',
-        message: 'What you entered here hasn’t been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canLeave) navigation.dispatch(data.action);
+    if (isReleasedRef.current) return navigation.dispatch(data.action);
+    const isConfirmed = await requestConfirmation({
+      title: 'Discard your changes?',
+      message: 'What you entered here hasn’t been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    // A save that ended during the question has already closed the screen.
+    if (isConfirmed && !isReleasedRef.current) navigation.dispatch(data.action);
   });
 
   return function releaseGuard() {
