@@ -3,7 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { IconButton } from '@/components/ui/IconButton';
@@ -20,6 +20,8 @@ type Props = { timer: Timer };
 
 const MAIN_BUTTON_LABELS = { stopped: 'Start', running: 'Pause', paused: 'Resume' };
 const SIDE_BUTTON_SIZE = 56;
+/** Below this height the timer is set tighter, so that a toast clears its controls. */
+const SHORT_WINDOW_HEIGHT = 640;
 
 export function FocusTimer({ timer }: Props): ReactNode {
   const colors = useColors();
@@ -27,11 +29,12 @@ export function FocusTimer({ timer }: Props): ReactNode {
   const subject = useSubject(timer.subjectId);
   const tint = subject?.color ?? colors.primary;
   const isRunning = timer.status === 'running';
+  const gap = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 8 : 16;
 
   return (
-    <View style={styles.timer}>
+    <View style={[styles.timer, { gap }]}>
       <SubjectSelector subject={subject} onSelect={commands.selectSubject} />
-      <View style={styles.progress}>
+      <View style={[styles.progress, { gap }]}>
         <TimerDial timer={timer} tint={tint} onExtend={commands.extendPhase} />
         <CycleIndicator timer={timer} tint={tint} />
       </View>
@@ -66,10 +69,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'space-around',
-    gap: 16,
     paddingBottom: 8,
   },
-  progress: { alignItems: 'center', gap: 16 },
+  progress: { alignItems: 'center' },
   controls: {
     width: '100%',
     maxWidth: 308,

@@ -18,7 +18,7 @@ import { TimerRing } from './TimerRing';
 
 type Props = { timer: Timer; tint: string; onExtend: () => void };
 
-const MIN_RING_SIZE = 224;
+const MIN_RING_SIZE = 200;
 const MAX_RING_SIZE = 400;
 const MAX_RING_WIDTH_RATIO = 0.86;
 /** The height of everything else on Focus, so that the screen fits without scrolling. */
@@ -39,7 +39,7 @@ export function TimerDial({ timer, tint, onExtend }: Props): ReactNode {
   const colors = useColors();
   const { locale } = useServices();
   const { height } = useWindowDimensions();
-  const { contentWidth, topInset, bottomInset } = usePageLayout();
+  const { contentWidth, isNarrow, topInset, bottomInset } = usePageLayout();
   const freeHeight = height - topInset - bottomInset - RESERVED_HEIGHT;
   const fittedSize = Math.min(freeHeight, contentWidth * MAX_RING_WIDTH_RATIO, MAX_RING_SIZE);
   const size = Math.round(Math.max(fittedSize, MIN_RING_SIZE));
@@ -56,7 +56,11 @@ export function TimerDial({ timer, tint, onExtend }: Props): ReactNode {
         {PHASE_LABELS[timer.phase]}
       </AppText>
       <TimerDigits timer={timer} ringSize={size} />
-      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText
+        variant={isNarrow ? 'footnote' : 'caption'}
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {describeStatus(timer, locale.uses24HourClock())}
       </AppText>
       {canExtend && (
@@ -64,7 +68,7 @@ export function TimerDial({ timer, tint, onExtend }: Props): ReactNode {
           aria-label={`Add ${EXTENSION_MIN} minutes`}
           isRepeatable
           onPress={onExtend}
-          style={[styles.extendButton, { bottom: size * 0.2 - MIN_TOUCH_SIZE / 2 }]}
+          style={[styles.extendButton, { bottom: size * 0.19 - MIN_TOUCH_SIZE / 2 }]}
         >
           <View style={styles.extendPill}>
             <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.1}>

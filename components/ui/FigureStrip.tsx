@@ -7,6 +7,7 @@ import { createThemedStyles } from '@/context/ThemeContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Panel } from './Panel';
+import { usePageLayout } from './use-page-layout';
 
 type Figure = { value: string; label: string; accentIcon?: LucideIcon };
 
@@ -15,6 +16,7 @@ type Props = { figures: Figure[] };
 /** Two or three figures side by side, each above its label. */
 export function FigureStrip({ figures }: Props): ReactNode {
   const styles = useStyles();
+  const { isNarrow } = usePageLayout();
   return (
     <Panel style={styles.panel}>
       {figures.map(({ value, label, accentIcon }, index) => (
@@ -31,7 +33,12 @@ export function FigureStrip({ figures }: Props): ReactNode {
               {value}
             </AppText>
           </View>
-          <AppText variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.5}>
+          <AppText
+            variant={isNarrow ? 'footnote' : 'caption'}
+            color="textSecondary"
+            isCentered
+            maxFontSizeMultiplier={1.5}
+          >
             {label}
           </AppText>
         </View>

@@ -15,7 +15,8 @@ import { usePageLayout } from './use-page-layout';
 
 function ToastMessage({ message, isError, action }: ToastContent): ReactNode {
   const styles = useStyles();
-  const { contentWidth } = usePageLayout();
+  const { contentWidth, isNarrow } = usePageLayout();
+  const variant = isNarrow ? 'caption' : 'callout';
 
   function handleActionPress(): void {
     hideToast();
@@ -25,12 +26,12 @@ function ToastMessage({ message, isError, action }: ToastContent): ReactNode {
   return (
     <View style={[styles.toast, { width: contentWidth }]}>
       {isError && <Icon icon={CircleAlert} color="onPrimary" />}
-      <AppText variant="callout" weight="medium" color="onPrimary" style={styles.message}>
+      <AppText variant={variant} weight="medium" color="onPrimary" style={styles.message}>
         {message}
       </AppText>
       {action && (
         <PressableScale onPress={handleActionPress} style={styles.action}>
-          <AppText variant="callout" weight="bold" color="onPrimary" style={styles.actionLabel}>
+          <AppText variant={variant} weight="bold" color="onPrimary" style={styles.actionLabel}>
             {action.label}
           </AppText>
         </PressableScale>

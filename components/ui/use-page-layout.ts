@@ -12,6 +12,8 @@ type PageLayout = {
   /** Centres content in a column, inset from the edges of the window. */
   columnStyle: ViewStyle;
   contentWidth: number;
+  /** True on the smallest phones, where tight labels use smaller type. */
+  isNarrow: boolean;
   /** The space above a header, clear of the status bar. */
   topInset: number;
   /** The space below a footer or the tab bar, clear of the home indicator. */
@@ -21,11 +23,13 @@ type PageLayout = {
 export function usePageLayout(): PageLayout {
   const { width } = useWindowDimensions();
   const safeArea = useSafeAreaInsets();
-  const minimumInset = width < NARROW_WINDOW_WIDTH ? NARROW_PAGE_INSET : PAGE_INSET;
+  const isNarrow = width < NARROW_WINDOW_WIDTH;
+  const minimumInset = isNarrow ? NARROW_PAGE_INSET : PAGE_INSET;
   const contentWidth = Math.min(width - 2 * minimumInset, MAX_CONTENT_WIDTH);
   return {
     columnStyle: { paddingHorizontal: (width - contentWidth) / 2 },
     contentWidth,
+    isNarrow,
     topInset: safeArea.top + 12,
     bottomInset: Math.max(safeArea.bottom + 4, 12),
   };
