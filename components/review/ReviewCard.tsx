@@ -5,19 +5,20 @@ import {
   type LayoutChangeEvent,
   Pressable,
   ScrollView,
-  useWindowDimensions,
   View,
 } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { NARROW_WINDOW_WIDTH, RADIUS } from '@/constants/layout';
+import { usePageLayout } from '@/components/ui/use-page-layout';
+import { RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { CardSides } from '@/lib/cards/card';
 
@@ -38,8 +39,8 @@ const QUESTION_OVERLAP = 120;
 
 function CardSide({ text, isQuestion }: { text: string; isQuestion?: boolean }): ReactNode {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
-  const isLarge = width >= NARROW_WINDOW_WIDTH && text.length <= MAX_LARGE_TEXT_LENGTH;
+  const { isNarrow } = usePageLayout();
+  const isLarge = !isNarrow && text.length <= MAX_LARGE_TEXT_LENGTH;
   return (
     <View style={styles.side}>
       <AppText weight={isQuestion ? 'semibold' : 'regular'} style={isLarge && styles.largeText}>
@@ -60,7 +61,7 @@ export function ReviewCard({
 }: Props): ReactNode {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
-  const flipProgress = useSharedValue(0);
+  const flipProgress = useSharedValue(useReducedMotion() ? 1 : 0);
 
   // The answer renders at once and turns in from edge-on, so the flip never delays reading.
   const flipStyle = useAnimatedStyle(() => ({
@@ -86,7 +87,7 @@ export function ReviewCard({
   return (
     <View style={styles.stack}>
       {hasNextCard && <View style={[styles.surface, styles.nextCard]} />}
-      <Animated.View style={[styles.surface, styles.card, flipStyle]}>
+      <Animated.View testID="review-card" style={[styles.surface, styles.card, flipStyle]}>
         <View style={styles.header}>
           <AppText variant="overline" color="textSecondary" numberOfLines={1} style={styles.label}>
             {caption === undefined ? 'Question' : `Question · ${caption}`}

@@ -18,6 +18,8 @@ type Props = {
   leading?: ReactNode;
   /** Shown in place of the chevron; null shows nothing. */
   trailing?: ReactNode;
+  /** Puts `trailing` below the title, in a row without `onPress`. */
+  isStacked?: boolean;
   onPress?: () => void;
   isDestructive?: boolean;
   /** Makes the row a radio button or a switch, together with `isChecked`. */
@@ -32,6 +34,7 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  isStacked,
   onPress,
   isDestructive,
   role = 'button',
@@ -42,7 +45,7 @@ export function ListRow({
     <>
       {leading}
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
-      <View style={styles.text}>
+      <View style={!isStacked && styles.text}>
         <AppText color={isDestructive ? 'danger' : 'text'} style={styles.line}>
           {title}
         </AppText>
@@ -67,7 +70,7 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={[styles.row, isStacked && styles.stacked]}>{content}</View>;
   return (
     <PressableScale
       role={role}
@@ -90,6 +93,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
   },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   text: { flex: 1 },
   // A right-to-left title stays beside its icon.
   line: { textAlign: 'left' },

@@ -11,6 +11,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { PressableScale } from './PressableScale';
+import { useIsTextLarge } from './use-is-text-large';
 
 type Props = {
   title: string;
@@ -38,6 +39,7 @@ export function StepperRow({
   onChange,
 }: Props): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const [heldDirection, setHeldDirection] = useState<Direction | null>(null);
   const [repeatCount, setRepeatCount] = useState(0);
 
@@ -89,16 +91,11 @@ export function StepperRow({
   return (
     <ListRow
       title={title}
+      isStacked={isTextLarge}
       trailing={
         <View style={styles.stepper}>
           {renderButton(-1)}
-          <AppText
-            variant="callout"
-            isCentered
-            isTabular
-            maxFontSizeMultiplier={1.3}
-            style={styles.value}
-          >
+          <AppText variant="callout" isCentered isTabular style={styles.value}>
             {formatValue(displayedValue)}
           </AppText>
           {renderButton(1)}
