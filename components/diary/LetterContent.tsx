@@ -19,6 +19,7 @@ import { WaxSeal } from './WaxSeal';
 
 type Props = { letter: OpenedLetter; isAnimated: boolean };
 
+const MAX_LARGE_TITLE_LENGTH = 32;
 const ENTER_ANIMATION = FadeInDown.duration(450);
 
 /** An opened letter on its paper, above what the writer has studied since. */
@@ -45,7 +46,12 @@ export function LetterContent({ letter, isAnimated }: Props): ReactNode {
           </View>
           <PostageStamp />
         </View>
-        <AppText role="heading" variant="title" weight="serif" style={styles.title}>
+        <AppText
+          role="heading"
+          variant="title"
+          weight="serif"
+          style={title.length > MAX_LARGE_TITLE_LENGTH ? styles.longTitle : styles.title}
+        >
           {title}
         </AppText>
         <AppText selectable variant="letter">
@@ -83,6 +89,7 @@ const styles = StyleSheet.create({
   letterhead: { flexDirection: 'row', gap: 12 },
   date: { flex: 1, gap: 4 },
   title: { fontSize: 32, lineHeight: 38 },
+  longTitle: { fontSize: 24, lineHeight: 32 },
   signature: { flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: 8 },
   sender: { flex: 1, fontSize: 17 },
 });

@@ -75,7 +75,7 @@ export function LetterFormPage({ initialDraft }: Props): ReactNode {
       )}
       <TextField
         label="Title"
-        placeholder="For exam morning"
+        placeholder="e.g. For exam morning"
         value={draft.title}
         onChangeText={(title) => updateDraft({ title })}
         characterLimit={MAX_TITLE_LENGTH}

@@ -68,7 +68,7 @@ export function ExamFormPage({ exam }: Props): ReactNode {
     >
       <TextField
         label="Name"
-        placeholder="Chemistry final"
+        placeholder="e.g. Chemistry final"
         value={fields.name}
         characterLimit={MAX_TITLE_LENGTH}
         error={form.nameError}

@@ -26,7 +26,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 const VIEW_BOX = '-18 -36 36 72';
 const HALF_WIDTH = 18 * 1.15;
 const HALF_HEIGHT = 36 * 1.15;
-const OUTLINE_WIDTH = 1.4;
+const OUTLINE_WIDTH = 2;
 
 function createLegPath(swing: number): string {
   'worklet';
