@@ -20,8 +20,8 @@ export function createDatabase(driver: SqlDriver): Database {
     await driver('PRAGMA foreign_keys = OFF', []);
     await migrateDatabase(driver, migrations);
     await driver('PRAGMA journal_mode = WAL', []);
-    // In KiB. The default of 2 MB is smaller than the indexes of a large card collection.
-    await driver('PRAGMA cache_size = -32000', []);
+    // A limit in KiB. The default of 2 MB is smaller than the indexes of a large card collection.
+    await driver('PRAGMA cache_size = -64000', []);
     await driver('PRAGMA foreign_keys = ON', []);
   }
 

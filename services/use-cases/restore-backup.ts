@@ -11,7 +11,6 @@ import {
   deleteStudyRows,
   insertBackupRows,
   isConstraintError,
-  runWithLargeCache,
 } from '@/services/storage/queries/backup';
 import { deletePendingSteps, insertPendingSteps } from '@/services/storage/queries/pending-steps';
 import { writeTimer } from '@/services/storage/queries/timer';
@@ -86,10 +85,8 @@ export async function restoreBackup(
 
   try {
     await database.write(async (connection) => {
-      await runWithLargeCache(connection, async () => {
-        await deleteStudyRows(connection);
-        await restoreTables(connection, backup, advanceProgress);
-      });
+      await deleteStudyRows(connection);
+      await restoreTables(connection, backup, advanceProgress);
       await restoreWallpapers(services, connection, backup, advanceProgress);
       await writeTimer(connection, { ...INITIAL_TIMER_STATE, subjectId: backup.selectedSubjectId });
       await writePreferences(services, backup.preferences);

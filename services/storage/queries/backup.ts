@@ -11,8 +11,6 @@ import { timerState } from '@/services/storage/schema/timer';
 import { wallpapers } from '@/services/storage/schema/wallpapers';
 
 const PAGE_SIZE = 500;
-const DEFAULT_CACHE_KIB = 2000;
-const LARGE_CACHE_KIB = 64 * 1024;
 
 export async function countBackupRows(connection: Connection): Promise<RowCounts> {
   const rowCounts: RowCounts = { wallpapers: await connection.$count(wallpapers) };
@@ -56,19 +54,6 @@ export async function insertBackupRows(
     select ${sql.raw(values.join(', '))} from batch`);
 }
 
-/** Random ids touch index pages at random, which the default cache would write out repeatedly. */
-export async function runWithLargeCache(
-  connection: Connection,
-  task: () => Promise<void>,
-): Promise<void> {
-  await connection.run(sql.raw(`PRAGMA cache_size = -${LARGE_CACHE_KIB}`));
-  try {
-    await task();
-  } finally {
-    await connection.run(sql.raw(`PRAGMA cache_size = -${DEFAULT_CACHE_KIB}`));
-  }
-}
-
 export function isConstraintError(error: unknown): boolean {
   // Drizzle wraps the driver's error in one whose message includes the parameters.
   return error instanceof Error && /constraint failed/.test(String(error.cause));
@@ -86,7 +71,7 @@ export async function deleteStudyRows(connection: Connection): Promise<void> {
 }
 
 export async function deleteAllRows(connection: Connection): Promise<void> {
-  await runWithLargeCache(connection, () => deleteStudyRows(connection));
+  await deleteStudyRows(connection);
   await connection.delete(entitlement);
 }
 
