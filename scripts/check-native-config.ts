@@ -1,11 +1,10 @@
 // Generates both native projects in a temporary directory, which needs no SDK, and checks them.
+import { AndroidConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-
-import { AndroidConfig } from 'expo/config-plugins';
 
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets/images', 'plugins'];
 

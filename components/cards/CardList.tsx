@@ -1,5 +1,5 @@
-import { FlatList } from 'react-native';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { FlatList } from 'react-native';
 
 import { QueryContent } from '@/components/ui/QueryContent';
 import { usePageLayout } from '@/components/ui/use-page-layout';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { usePageLayout } from '@/components/ui/use-page-layout';
 import { RowGroupItem } from '@/components/ui/RowGroupItem';
+import { usePageLayout } from '@/components/ui/use-page-layout';
 
 import { ImportStepPage } from './ImportStepPage';
 

@@ -1,8 +1,7 @@
 import * as v from '@badrap/valita';
 
-import { createEnumSchema, createRangeSchema } from '@/lib/validation/schemas';
-
 import { countCharacters } from '@/lib/text/count-characters';
+import { createEnumSchema, createRangeSchema } from '@/lib/validation/schemas';
 
 const MAX_ID_LENGTH = 128;
 const MAX_TIMESTAMP = Date.UTC(9999, 0);

@@ -1,8 +1,7 @@
 import * as v from '@badrap/valita';
 
-import { addFallback, LOCAL_DATE_SCHEMA } from '@/lib/validation/schemas';
-
 import type { LocalDate } from '@/lib/time/local-date';
+import { addFallback, LOCAL_DATE_SCHEMA } from '@/lib/validation/schemas';
 
 export const LETTER_DRAFT_SCHEMA = v.object({
   /** The id that the letter takes when sealed. If a letter has this id, the draft is obsolete. */

@@ -1,12 +1,11 @@
 import * as v from '@badrap/valita';
 
-import { addFallback, createEnumSchema } from '@/lib/validation/schemas';
-
 import { CLOCK_PREFERENCE_SCHEMA } from '@/lib/clock/clock-preference';
 import { LETTER_DRAFT_SCHEMA } from '@/lib/letters/letter-draft';
 import { REMINDER_PREFERENCE_SCHEMA } from '@/lib/reminder/reminder-preference';
 import { SOUND_PREFERENCE_SCHEMA } from '@/lib/sounds/sound-preference';
 import { NOTIFICATION_PREFERENCE_SCHEMA, TIMER_SETTINGS_SCHEMA } from '@/lib/timer/timer-settings';
+import { addFallback, createEnumSchema } from '@/lib/validation/schemas';
 
 /** Every field has a fallback, so one invalid value does not reset the fields beside it. */
 export const PREFERENCE_SCHEMAS = {

@@ -1,8 +1,6 @@
+import * as v from '@badrap/valita';
 import { getTableName } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-import * as v from '@badrap/valita';
-
-import { createEnumSchema, createRangeSchema, LOCAL_DATE_SCHEMA } from '@/lib/validation/schemas';
 
 import { SUBJECT_ICON_NAMES } from '@/constants/subjects';
 import { ACHIEVEMENT_RULES } from '@/lib/achievements/achievement-rules';
@@ -20,6 +18,7 @@ import { MAX_BODY_LENGTH } from '@/lib/letters/validate-letter';
 import { createSubjectNameKey, MAX_SUBJECT_NAME_LENGTH } from '@/lib/subjects/subject';
 import { MAX_TITLE_LENGTH } from '@/lib/text/validate-text';
 import { MAX_PHASE_MIN } from '@/lib/timer/countdown';
+import { createEnumSchema, createRangeSchema, LOCAL_DATE_SCHEMA } from '@/lib/validation/schemas';
 
 import { achievements } from './schema/achievements';
 import { cards, decks, reviewLogs } from './schema/cards';

@@ -77,16 +77,14 @@ test('reviews_100 is earned by review 100 and no sooner', async () => {
 test('first_letter is earned by a sealed letter', async () => {
   const services = await createTestServices();
   await services.database.write((connection) =>
-    connection
-      .insert(letters)
-      .values({
-        id: 'letter',
-        title: 'Hello',
-        body: 'Keep going',
-        writtenAt: 0,
-        deliverAt: 1,
-        state: 'sealed',
-      }),
+    connection.insert(letters).values({
+      id: 'letter',
+      title: 'Hello',
+      body: 'Keep going',
+      writtenAt: 0,
+      deliverAt: 1,
+      state: 'sealed',
+    }),
   );
 
   expect(await evaluateAchievements(services, 'letter')).toEqual(['first_letter']);

@@ -1,5 +1,5 @@
-import { FlatList } from 'react-native';
 import { act, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { MINUTE_MS } from '@/lib/time/units';
 import { cards } from '@/services/storage/schema/cards';
