@@ -48,7 +48,7 @@ export function DeckFormPage({ deck }: Props): ReactNode {
     >
       <TextField
         label="Name"
-        placeholder="Reaction mechanisms"
+        placeholder="e.g. Reaction mechanisms"
         autoFocus={!deck}
         returnKeyType="done"
         value={name}

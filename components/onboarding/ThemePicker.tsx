@@ -3,10 +3,8 @@ import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { COLOR_SCHEME_CHOICES } from '@/components/more/color-scheme-choices';
-import { AppText } from '@/components/ui/AppText';
-import { PressableScale } from '@/components/ui/PressableScale';
+import { PickerTile, TILE_INSET } from '@/components/ui/PickerTile';
 import { THEME_COLORS } from '@/constants/colors';
-import { RADIUS } from '@/constants/layout';
 import { SUBJECT_COLORS } from '@/constants/subjects';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { ColorSchemePreference } from '@/lib/preferences/preference-schemas';
@@ -64,36 +62,24 @@ export function ThemePicker({ value, onChange }: Props): ReactNode {
   return (
     <View role="radiogroup" aria-label="Theme" style={styles.row}>
       {COLOR_SCHEME_CHOICES.map((choice) => (
-        <PressableScale
+        <PickerTile
           key={choice.value}
-          role="radio"
-          aria-checked={choice.value === value}
+          label={choice.label}
+          hasCaption
+          isSelected={choice.value === value}
           onPress={() => onChange(choice.value)}
           style={styles.choice}
+          previewStyle={[styles.preview, { height: tileHeight }]}
         >
-          <View style={[styles.ring, choice.value === value && styles.selectedRing]}>
-            <View style={[styles.tile, { height: tileHeight }]}>
-              <ThemePreview colorScheme={choice.value} />
-            </View>
-          </View>
-          <AppText variant="caption" weight="semibold" isCentered>
-            {choice.label}
-          </AppText>
-        </PressableScale>
+          <ThemePreview colorScheme={choice.value} />
+        </PickerTile>
       ))}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', gap: 2, marginHorizontal: -4 },
-  choice: { flex: 1, gap: 4 },
-  ring: { padding: 2, borderRadius: RADIUS.small + 4, borderWidth: 2, borderColor: 'transparent' },
-  selectedRing: { borderColor: colors.text },
-  tile: {
-    borderRadius: RADIUS.small,
-    borderWidth: 1,
-    borderColor: colors.border,
-    overflow: 'hidden',
-  },
+  row: { flexDirection: 'row', gap: 2, marginHorizontal: -TILE_INSET },
+  choice: { flex: 1 },
+  preview: { borderWidth: 1, borderColor: colors.border },
 }));

@@ -1,4 +1,5 @@
 import { BlurTargetView, BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { openPaywall } from '@/components/ui/navigation';
 import { Panel } from '@/components/ui/Panel';
 import { applyOpacity } from '@/constants/colors';
-import { createThemedStyles, useThemeScheme } from '@/context/ThemeContext';
+import { createThemedStyles, useColors, useThemeScheme } from '@/context/ThemeContext';
 
 import { ChartPlaceholder, type PremiumChart } from './ChartPlaceholder';
 
@@ -40,6 +41,7 @@ const PADDING = 16;
 export function LockedPanel({ chart }: Props): ReactNode {
   const styles = useStyles();
   const scheme = useThemeScheme();
+  const { surface } = useColors();
   const blurTargetRef = useRef<View>(null);
   const { title, message, buttonLabel, height } = PROMPTS[chart];
   return (
@@ -55,6 +57,11 @@ export function LockedPanel({ chart }: Props): ReactNode {
           blurMethod="dimezisBlurViewSdk31Plus"
           intensity={36}
           tint={scheme}
+          style={StyleSheet.absoluteFill}
+        />
+        {/* It keeps the text legible before Android 12, which tints but does not blur. */}
+        <LinearGradient
+          colors={[applyOpacity(surface, 0.8), applyOpacity(surface, 0.45)]}
           style={StyleSheet.absoluteFill}
         />
       </View>
@@ -84,13 +91,11 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.surface,
   },
-  // The translucent fill keeps the text legible before Android 12, which tints but does not blur.
   prompt: {
     padding: PADDING,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    backgroundColor: applyOpacity(colors.surface, 0.55),
   },
   button: { marginTop: 10 },
 }));

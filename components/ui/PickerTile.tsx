@@ -17,6 +17,7 @@ type Props = {
   hasCaption?: boolean;
   isLocked?: boolean;
   style?: StyleProp<ViewStyle>;
+  previewStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
 
@@ -35,6 +36,7 @@ export function PickerTile({
   hasCaption,
   isLocked,
   style,
+  previewStyle,
   children,
 }: Props): ReactNode {
   const styles = useStyles();
@@ -48,7 +50,7 @@ export function PickerTile({
       style={style}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
-        <View style={styles.preview}>{children}</View>
+        <View style={[styles.preview, previewStyle]}>{children}</View>
       </View>
       {hasCaption && (
         <View style={styles.caption}>
