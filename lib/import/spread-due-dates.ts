@@ -1,5 +1,4 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
+import { addCalendarDays, toLocalDate, toTimestamp } from '@/lib/time/local-date';
 
 export const DAILY_PACES = ['all', 20, 50] as const;
 
@@ -19,8 +18,9 @@ export function shouldOfferPace(cardCount: number): boolean {
 export function spreadDueDates(cardCount: number, pace: DailyPace, now: number): number[] {
   const dueTimes = new Array<number>(cardCount).fill(now);
   if (pace === 'all') return dueTimes;
+  const today = toLocalDate(now);
   for (let index = pace; index < cardCount; index += pace) {
-    dueTimes.fill(startOfDay(addDays(now, index / pace)).getTime(), index, index + pace);
+    dueTimes.fill(toTimestamp(addCalendarDays(today, index / pace)), index, index + pace);
   }
   return dueTimes;
 }
