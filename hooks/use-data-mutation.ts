@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import { openPaywall } from '@/components/ui/navigation';
-import { showToast, type ToastContent } from '@/components/ui/toast';
+import { displayToast, type ToastContent } from '@/components/ui/toast';
 import { useServices } from '@/context/ServicesContext';
 import { RuleError } from '@/lib/errors';
 import { PremiumRequiredError } from '@/lib/premium/limits';
@@ -34,10 +34,10 @@ export function reportFailure(
   if (error instanceof PremiumRequiredError) {
     openPaywall(error.reason);
   } else if (error instanceof RuleError) {
-    showToast({ message: error.userMessage, isError: true });
+    displayToast({ message: error.userMessage, isError: true });
   } else {
     console.error(error);
-    showToast({ message: `${failureMessage} Please try again.`, isError: true, action });
+    displayToast({ message: `${failureMessage} Please try again.`, isError: true, action });
   }
 }
 

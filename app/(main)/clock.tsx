@@ -7,7 +7,7 @@ import { useClockDisplay } from '@/hooks/clock/use-clock-display';
 
 const FULLSCREEN_OPTIONS = { autoHideHomeIndicator: true, navigationBarHidden: true };
 
-export default function ClockScreen(): ReactNode {
+export default function ClockRoute(): ReactNode {
   const isFocused = useIsFocused();
   useClockDisplay();
   return (

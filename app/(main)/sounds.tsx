@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Page } from '@/components/ui/Page';
 import { SOUND_IDS } from '@/lib/sounds/sound-preference';
 
-export default function SoundsScreen(): ReactNode {
+export default function SoundsRoute(): ReactNode {
   return (
     <Page title="Sounds">
       {SOUND_IDS.map((soundId) => (

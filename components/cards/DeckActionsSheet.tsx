@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { goBack } from '@/components/ui/navigation';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { showToast } from '@/components/ui/toast';
+import { displayToast } from '@/components/ui/toast';
 import { useExportDeck } from '@/hooks/import/use-export-deck';
 import { useDataMutation } from '@/hooks/use-data-mutation';
 import { formatCount } from '@/lib/text/format-count';
@@ -30,7 +30,7 @@ export function DeckActionsSheet({ deck, isOpen, onClose }: Props): ReactNode {
   const exportMutation = useExportDeck();
   const deleteMutation = useDataMutation(deleteDeck, {
     failureMessage: 'Couldn’t delete the deck.',
-    onSuccess: () => showToast({ message: 'Deck deleted' }),
+    onSuccess: () => displayToast({ message: 'Deck deleted' }),
   });
 
   function handleEdit(): void {
@@ -60,7 +60,7 @@ export function DeckActionsSheet({ deck, isOpen, onClose }: Props): ReactNode {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    if (cardCount > MAX_INSTANT_DELETION_COUNT) showToast({ message: 'Deleting the deck…' });
+    if (cardCount > MAX_INSTANT_DELETION_COUNT) displayToast({ message: 'Deleting the deck…' });
     deleteMutation.mutate(id);
     goBack();
   }

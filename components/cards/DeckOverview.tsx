@@ -12,7 +12,7 @@ import { formatCount, formatNumber } from '@/lib/text/format-count';
 import type { DeckSummary } from '@/services/storage/queries/decks';
 
 import { DeckTile } from './DeckTile';
-import { openDeckRoute, openReview } from './navigation';
+import { openDeckRoute, openReviewRoute } from './navigation';
 import { StageBar } from './StageBar';
 
 type Props = { deck: DeckSummary };
@@ -37,7 +37,7 @@ export function DeckOverview({ deck }: Props): ReactNode {
         <ActionButton
           label={dueCount > 0 ? `Review ${formatNumber(dueCount)} due` : 'Review'}
           variant={dueCount > 0 ? 'primary' : 'secondary'}
-          onPress={() => openReview({ deckId: id })}
+          onPress={() => openReviewRoute({ deckId: id })}
         />
       </Panel>
       <Panel onPress={() => openDeckRoute('/search', id)} style={[styles.row, styles.search]}>

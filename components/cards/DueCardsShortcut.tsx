@@ -6,7 +6,7 @@ import { ShortcutTile } from '@/components/ui/ShortcutTile';
 import { useDueStatus } from '@/hooks/cards/use-cards';
 import { formatCount } from '@/lib/text/format-count';
 
-import { openReview } from './navigation';
+import { openReviewRoute } from './navigation';
 
 type Props = {
   /** Null counts every deck. */
@@ -25,7 +25,7 @@ export function DueCardsShortcut({ subjectId }: Props): ReactNode {
     <ShortcutTile
       icon={Layers}
       label={status.dueCount > 0 ? `${formatCount(status.dueCount, 'card')} due` : 'No cards due'}
-      onPress={() => openReview(scope)}
+      onPress={() => openReviewRoute(scope)}
     />
   );
 }

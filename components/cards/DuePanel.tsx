@@ -7,7 +7,7 @@ import { Panel } from '@/components/ui/Panel';
 import { formatNumber } from '@/lib/text/format-count';
 
 import { ForecastChart } from './ForecastChart';
-import { openReview } from './navigation';
+import { openReviewRoute } from './navigation';
 
 type Props = { dueCount: number };
 
@@ -30,7 +30,7 @@ export function DuePanel({ dueCount }: Props): ReactNode {
       <ActionButton
         label="Review all"
         variant={dueCount > 0 ? 'primary' : 'secondary'}
-        onPress={() => openReview()}
+        onPress={() => openReviewRoute()}
       />
     </Panel>
   );

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import type { CardScope } from '@/lib/cards/card';
 
-export function openReview(scope: CardScope = {}): void {
+export function openReviewRoute(scope: CardScope = {}): void {
   router.navigate({ pathname: '/review', params: scope });
 }
 

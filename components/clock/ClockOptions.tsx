@@ -7,7 +7,7 @@ import type { ClockAppearance } from '@/hooks/clock/use-clock-appearance';
 import { useUpdatePreference } from '@/hooks/use-preference';
 import type { ClockDigits } from '@/lib/clock/clock-face';
 
-import { ThemePicker } from './ThemePicker';
+import { ClockThemePicker } from './ClockThemePicker';
 import { WallpaperPicker } from './WallpaperPicker';
 
 type Props = { time: ClockDigits; appearance: ClockAppearance };
@@ -17,7 +17,7 @@ export function ClockOptions({ time, appearance }: Props): ReactNode {
   return (
     <>
       <SectionLabel title="Theme" />
-      <ThemePicker
+      <ClockThemePicker
         time={time}
         selectedThemeId={appearance.themeId}
         onSelect={(themeId) => updateClock({ themeId })}

@@ -11,7 +11,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useColors } from '@/context/ThemeContext';
 import { usePreference, useUpdatePreference } from '@/hooks/use-preference';
 
-import { ThemePicker } from './ThemePicker';
+import { ColorSchemePicker } from './ColorSchemePicker';
 
 type Props = { onContinue: () => void };
 
@@ -52,7 +52,7 @@ export function WelcomeStep({ onContinue }: Props): ReactNode {
         Focus, remember, and climb to exam day. Works offline, with no account.
       </AppText>
       <SectionLabel title="Pick a look" />
-      <ThemePicker
+      <ColorSchemePicker
         value={colorScheme}
         onChange={(value) => updateAppPreference({ colorScheme: value })}
       />

@@ -7,7 +7,7 @@ import { useConfirmation } from '@/components/ui/ConfirmationProvider';
 import { ListRow } from '@/components/ui/ListRow';
 import { goBack } from '@/components/ui/navigation';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { showToast } from '@/components/ui/toast';
+import { displayToast } from '@/components/ui/toast';
 import { useDataMutation } from '@/hooks/use-data-mutation';
 import { formatCount } from '@/lib/text/format-count';
 import type { SubjectWithTotals } from '@/services/storage/queries/subjects';
@@ -21,7 +21,9 @@ export function SubjectActions({ subject, onDeleted }: Props): ReactNode {
   const archiveMutation = useDataMutation(setSubjectArchived, {
     failureMessage: 'Couldn’t update the subject.',
     onSuccess: (_, input) => {
-      showToast({ message: `${name} ${input.archived ? 'archived' : 'is back in your subjects'}` });
+      displayToast({
+        message: `${name} ${input.archived ? 'archived' : 'is back in your subjects'}`,
+      });
       goBack();
     },
   });
@@ -32,7 +34,7 @@ export function SubjectActions({ subject, onDeleted }: Props): ReactNode {
 
   async function offerArchive(): Promise<void> {
     const reason = `${name} has ${formatCount(sessionCount, 'session')} in your stats, so it can’t be deleted.`;
-    if (archived) return showToast({ message: reason });
+    if (archived) return displayToast({ message: reason });
 
     const isConfirmed = await requestConfirmation({
       title: 'Archive it instead?',

@@ -11,7 +11,7 @@ const MESSAGE_DURATION_MS = 3000;
 const ACTION_DURATION_MS = 6000;
 
 /** Shows a toast in place of the current one. */
-export function showToast(content: ToastContent): void {
+export function displayToast(content: ToastContent): void {
   const needsAttention = content.action !== undefined || content.isError;
   Toast.show({
     type: 'message',

@@ -1,11 +1,11 @@
-import { showToast } from '@/components/ui/toast';
+import { displayToast } from '@/components/ui/toast';
 import { deleteAllData } from '@/services/use-cases/delete-all-data';
 
 import { useCacheReset } from './use-cache-reset';
 import { type LongTask, useLongTask } from './use-long-task';
 
 function announceDeletion(isComplete: boolean): void {
-  showToast({
+  displayToast({
     message: isComplete
       ? 'All your data has been deleted.'
       : 'Your data is deleted, but some files remain. Restart Switchback to clear them.',

@@ -1,7 +1,7 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';
 
-import { showToast } from '@/components/ui/toast';
+import { displayToast } from '@/components/ui/toast';
 import { useServices } from '@/context/ServicesContext';
 import { useDataMutation } from '@/hooks/use-data-mutation';
 import type { ProgressListener } from '@/lib/async/create-progress-tracker';
@@ -53,7 +53,7 @@ export function useLongTask<Result, Input = void>(
 
   const { mutate } = useDataMutation(executeTask, { failureMessage });
 
-  usePreventRemove(isRunning, () => showToast({ message: 'Please wait for this to finish.' }));
+  usePreventRemove(isRunning, () => displayToast({ message: 'Please wait for this to finish.' }));
 
   useEffect(() => {
     if (!isRunning) return undefined;

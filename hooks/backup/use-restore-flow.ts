@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { showToast } from '@/components/ui/toast';
+import { displayToast } from '@/components/ui/toast';
 import { useServices } from '@/context/ServicesContext';
 import { useNotificationPermission } from '@/hooks/notifications/use-notification-permission';
 import { reportFailure } from '@/hooks/use-data-mutation';
@@ -72,7 +72,7 @@ export function useRestoreFlow(): RestoreFlow {
   // A new phone has never asked for the permission, so letters and reminders would stay silent.
   const announceRestore = useEffectEvent((backup: Backup) => {
     const { isDisabled, canPrompt, enableNotifications } = permission;
-    showToast(
+    displayToast(
       isDisabled && needsNotifications(backup)
         ? {
             message: 'Data restored. Notifications for letters and reminders are off.',

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { showToast } from '@/components/ui/toast';
+import { displayToast } from '@/components/ui/toast';
 import { useDataMutation } from '@/hooks/use-data-mutation';
 import { useDataQuery } from '@/hooks/use-data-query';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
@@ -55,9 +55,9 @@ export function useCardForm(card: EditableCard): CardForm {
     {
       failureMessage: 'Couldn’t save the card.',
       onSuccess: (_, onSaved) => {
-        if (isMoved) showToast({ message: 'Card moved' });
+        if (isMoved) displayToast({ message: 'Card moved' });
         if (isNew) {
-          showToast({ message: fields.addsReverse ? '2 cards added' : 'Card added' });
+          displayToast({ message: fields.addsReverse ? '2 cards added' : 'Card added' });
           updateFields({ front: '', back: '' });
           setWasSubmitted(false);
         }

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { showToast } from '@/components/ui/toast';
+import { displayToast } from '@/components/ui/toast';
 import { useDataMutation } from '@/hooks/use-data-mutation';
 import { deleteCard, restoreCard } from '@/services/use-cases/cards';
 
@@ -18,7 +18,7 @@ export function useDeleteCard(onDeleted: () => void): (cardId: string) => void {
   return useDataMutation(deleteCard, {
     failureMessage: 'Couldn’t delete the card.',
     onSuccess: (deletedCard) => {
-      showToast({
+      displayToast({
         message: 'Card deleted',
         action: { label: 'Undo', onPress: () => restoreMutation.mutate(deletedCard) },
       });

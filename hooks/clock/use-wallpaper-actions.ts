@@ -1,5 +1,5 @@
 import { useConfirmation } from '@/components/ui/ConfirmationProvider';
-import { showToast } from '@/components/ui/toast';
+import { displayToast } from '@/components/ui/toast';
 import { useServices } from '@/context/ServicesContext';
 import { reportFailure, useDataMutation } from '@/hooks/use-data-mutation';
 import { addWallpaper, deleteWallpaper, type Wallpaper } from '@/services/use-cases/wallpapers';
@@ -22,7 +22,7 @@ export function useWallpaperActions(): WallpaperActions {
     failureMessage: 'Couldn’t save the wallpaper.',
     onSuccess: (status) => {
       if (status !== 'denied') return;
-      showToast({
+      displayToast({
         message: 'Allow photo access to add a wallpaper.',
         action: { label: 'Settings', onPress: openSettings },
       });

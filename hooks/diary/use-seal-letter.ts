@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useConfirmation } from '@/components/ui/ConfirmationProvider';
-import { hideToast, showToast } from '@/components/ui/toast';
+import { hideToast, displayToast } from '@/components/ui/toast';
 import { useServices } from '@/context/ServicesContext';
 import { useDataMutation } from '@/hooks/use-data-mutation';
 import type { LetterDraft } from '@/lib/letters/letter-draft';
@@ -34,7 +34,7 @@ export function useSealLetter(
     const firstError = errors.title ?? errors.body ?? errors.deliveryDate;
     setWasSubmitted(true);
     // A long letter can scroll the invalid field out of view.
-    if (firstError !== null) showToast({ message: firstError, isError: true });
+    if (firstError !== null) displayToast({ message: firstError, isError: true });
     if (firstError !== null || deliveryDate === null) return;
 
     hideToast();

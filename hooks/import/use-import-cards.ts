@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { showToast } from '@/components/ui/toast';
+import { displayToast } from '@/components/ui/toast';
 import { useServices } from '@/context/ServicesContext';
 import { useDataMutation } from '@/hooks/use-data-mutation';
 import { importCards, type ImportRequest } from '@/services/use-cases/import-cards';
@@ -30,7 +30,7 @@ export function useImportCards(
       failureMessage: 'Couldn’t import the cards, so nothing was added.',
       onSuccess: (deckId, request) => {
         if (deckId === null) {
-          showToast({ message: 'Import cancelled. Nothing was added.' });
+          displayToast({ message: 'Import cancelled. Nothing was added.' });
           return;
         }
         haptics.play('success');

@@ -1,4 +1,4 @@
-import { showToast } from '@/components/ui/toast';
+import { displayToast } from '@/components/ui/toast';
 import { useServices } from '@/context/ServicesContext';
 
 import { useNotificationPermission } from './use-notification-permission';
@@ -24,7 +24,7 @@ export function useTimerPermissionPrompt(): () => void {
 
     const { granted, canAskAgain } = await notifications.getPermission();
     if (granted) return;
-    showToast({
+    displayToast({
       message: 'Notifications are off. The timer only rings in the app.',
       action: { label: canAskAgain ? 'Turn on' : 'Settings', onPress: enableNotifications },
     });

@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { showToast } from '@/components/ui/toast';
+import { displayToast } from '@/components/ui/toast';
 import { useServices } from '@/context/ServicesContext';
 import { invalidateData } from '@/hooks/query-client';
 import { reportFailure } from '@/hooks/use-data-mutation';
@@ -83,7 +83,7 @@ export function useStoreActions(onGranted?: () => void): StoreActions {
         : restorePurchases(services),
     onSuccess: (isGranted, { kind }) => {
       if (isGranted) services.haptics.play('success');
-      showToast({ message: RESULT_MESSAGES[kind][isGranted ? 'granted' : 'notGranted'] });
+      displayToast({ message: RESULT_MESSAGES[kind][isGranted ? 'granted' : 'notGranted'] });
       return invalidateData(queryClient);
     },
     onError: (error) => {
@@ -91,7 +91,7 @@ export function useStoreActions(onGranted?: () => void): StoreActions {
       // An open Paywall replaces its prices with "Connect to buy".
       if (error.code === 'offline')
         queryClient.setQueriesData({ queryKey: PRODUCTS_QUERY_KEY }, error);
-      showToast({
+      displayToast({
         message: BILLING_ERROR_MESSAGES[error.code],
         isError: error.code !== 'cancelled',
       });

@@ -1,6 +1,6 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 
-import { showToast } from '@/components/ui/toast';
+import { displayToast } from '@/components/ui/toast';
 import { type DataMutation, useDataMutation } from '@/hooks/use-data-mutation';
 import { usePagedDataQuery } from '@/hooks/use-data-query';
 import { type HistoryDay, listHistoryDays } from '@/services/storage/queries/session-history';
@@ -20,7 +20,7 @@ export function useDeleteSession(): DataMutation<string> {
     failureMessage: 'Couldn’t delete the session.',
     onSuccess: (session) => {
       if (session === null) return;
-      showToast({
+      displayToast({
         message: 'Session deleted',
         action: { label: 'Undo', onPress: () => restoration.mutate(session) },
       });

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { showToast } from '@/components/ui/toast';
+import { displayToast } from '@/components/ui/toast';
 import { useServices } from '@/context/ServicesContext';
 import { invalidateData } from '@/hooks/query-client';
 import { hasReachedZero, isAheadOfClock } from '@/lib/timer/countdown';
@@ -18,7 +18,7 @@ export function usePhaseCompletion({ countdown, status }: Timer): void {
   const hasFailedRef = useRef(false);
 
   function handleSuccess(): Promise<void> {
-    if (hasFailedRef.current) showToast({ message: 'Saved. Nothing was lost.' });
+    if (hasFailedRef.current) displayToast({ message: 'Saved. Nothing was lost.' });
     hasFailedRef.current = false;
     return invalidateData(queryClient);
   }
@@ -27,7 +27,7 @@ export function usePhaseCompletion({ countdown, status }: Timer): void {
     if (hasFailedRef.current) return;
     hasFailedRef.current = true;
     console.error(error);
-    showToast({
+    displayToast({
       message: 'Couldn’t save yet. Switchback will keep trying; check your phone’s free storage.',
       isError: true,
     });

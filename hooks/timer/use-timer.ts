@@ -2,7 +2,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { useIsFocused } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 
-import { showToast } from '@/components/ui/toast';
+import { displayToast } from '@/components/ui/toast';
 import { useServices } from '@/context/ServicesContext';
 import { useTimerPermissionPrompt } from '@/hooks/notifications/use-timer-permission-prompt';
 import { DATA_QUERY_PREFIX, invalidateData } from '@/hooks/query-client';
@@ -113,7 +113,7 @@ export function useTimerCommands(): TimerCommands {
     const discardedTimer = getDisplayedTimer();
     const discardedAt = services.clock.now();
     if (!discardedTimer || !runCommand({ type }, discardedAt)) return;
-    showToast({
+    displayToast({
       message: `${PHASE_LABELS[discardedTimer.phase]} ${type === 'skip' ? 'skipped' : 'reset'}`,
       action: {
         label: 'Undo',

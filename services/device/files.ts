@@ -1,7 +1,7 @@
 import { File, type FileHandle, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import type { Files, PickedFile } from '@/services/interfaces/files';
+import type { Files, SelectedFile } from '@/services/interfaces/files';
 
 import { createExportCacheFile, createPickedCacheFile, deleteCacheFiles } from './cache-files';
 
@@ -34,7 +34,7 @@ async function cachePickedFile(file: File): Promise<File> {
   return cachedFile;
 }
 
-async function openPickedFile(file: File): Promise<PickedFile> {
+async function openPickedFile(file: File): Promise<SelectedFile> {
   const { name, size } = file;
   // Android reports an unknown size as 0. With a known size the copy waits for the first read, so
   // that an oversized file is refused at once.

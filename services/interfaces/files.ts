@@ -1,4 +1,4 @@
-export type PickedFile = {
+export type SelectedFile = {
   /** May lack an extension on Android. */
   name: string;
   byteCount: number;
@@ -16,7 +16,7 @@ type ExportFile = {
 
 export type Files = {
   /** Resolves to null when the user cancels. The file is readable until the next one is picked. */
-  pickFile: () => Promise<PickedFile | null>;
+  pickFile: () => Promise<SelectedFile | null>;
   /** Creates an empty file in the export cache, replacing one of the same name. */
   createExportFile: (fileName: string) => Promise<ExportFile>;
   /** Deletes exports, and the copies of picked files and images that the app has cached. */

@@ -12,12 +12,12 @@ import {
 } from '@/lib/import/select-cards';
 import type { ParseOptions, ParseResult } from '@/lib/import/types';
 import type { Database } from '@/services/interfaces/database';
-import type { PickedFile } from '@/services/interfaces/files';
+import type { SelectedFile } from '@/services/interfaces/files';
 import { readDeckSides } from '@/services/storage/queries/read-deck-sides';
 import type { Services } from '@/services/types';
 
 /** A file, or pasted text. */
-export type ImportInput = PickedFile | string;
+export type ImportInput = SelectedFile | string;
 
 export type PreviewSettings = {
   /** Only the options that the user changed; the others are detected. */

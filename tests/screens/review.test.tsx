@@ -16,7 +16,10 @@ import {
 
 let services: TestServices;
 
-async function openReview(fronts: string[], { now = '2027-02-01T09:00', url = '/review' } = {}) {
+async function openReviewRoute(
+  fronts: string[],
+  { now = '2027-02-01T09:00', url = '/review' } = {},
+) {
   services = await createTestServices({ now });
   const deckId = await insertTestDeck(services);
   for (const front of fronts) await insertTestCard(services, deckId, front);
@@ -35,7 +38,7 @@ async function tapButton(name: string | RegExp) {
 }
 
 test('the answer is hidden until the card is tapped', async () => {
-  await openReview(['SN2']);
+  await openReviewRoute(['SN2']);
   expect(screen.queryByText('Answer to SN2')).toBeNull();
 
   fireEvent.press(screen.getByText('SN2'));
@@ -45,7 +48,7 @@ test('the answer is hidden until the card is tapped', async () => {
 });
 
 test('a double tap to reveal gives no grade', async () => {
-  await openReview(['SN2']);
+  await openReviewRoute(['SN2']);
 
   await tapButton('Show answer');
   await tapButton(/^Good/);
@@ -54,7 +57,7 @@ test('a double tap to reveal gives no grade', async () => {
 });
 
 test('Good tapped twice during a slow write grades one card', async () => {
-  await openReview(['SN2', 'E1']);
+  await openReviewRoute(['SN2', 'E1']);
   await pressControl('Show answer');
   const runStatement = services.sql.run;
   services.sql.run = async (statement, parameters) => {
@@ -71,7 +74,7 @@ test('Good tapped twice during a slow write grades one card', async () => {
 });
 
 test('a double tap on a grade does not reveal the next card', async () => {
-  await openReview(['SN2', 'E1']);
+  await openReviewRoute(['SN2', 'E1']);
   await pressControl('Show answer');
 
   await tapButton(/^Good/);
@@ -81,7 +84,7 @@ test('a double tap on a grade does not reveal the next card', async () => {
 });
 
 test('a grade plays a haptic', async () => {
-  await openReview(['SN2']);
+  await openReviewRoute(['SN2']);
   const playHaptic = jest.spyOn(services.haptics, 'play');
 
   await submitGrade('Good');
@@ -90,7 +93,7 @@ test('a grade plays a haptic', async () => {
 });
 
 test('Undo from "All caught up" restores the only card', async () => {
-  await openReview(['SN2']);
+  await openReviewRoute(['SN2']);
   const expectedCards = await readRows(services, cards);
   await submitGrade('Again');
 
@@ -102,7 +105,7 @@ test('Undo from "All caught up" restores the only card', async () => {
 });
 
 test('a card graded Again at 09:00 returns at 09:10 on the open screen', async () => {
-  await openReview(['SN2']);
+  await openReviewRoute(['SN2']);
   await submitGrade('Again');
   await advanceClock(9 * MINUTE_MS);
   expect(screen.getByText('All caught up')).toBeOnTheScreen();
@@ -113,7 +116,7 @@ test('a card graded Again at 09:00 returns at 09:10 on the open screen', async (
 });
 
 test('a card due at 22:00 can be reviewed from "All caught up" at 08:00', async () => {
-  await openReview(['SN2'], { now: '2027-02-01T22:00' });
+  await openReviewRoute(['SN2'], { now: '2027-02-01T22:00' });
   await submitGrade('Good');
   await resumeAppAt('2027-02-02T08:00');
   expect(screen.getByText('Your next card is due today at 22:00.')).toBeOnTheScreen();
@@ -124,7 +127,7 @@ test('a card due at 22:00 can be reviewed from "All caught up" at 08:00', async 
 });
 
 test('an edit returns to the same card, still revealed', async () => {
-  await openReview(['SN2', 'E1']);
+  await openReviewRoute(['SN2', 'E1']);
   await pressControl('Show answer');
 
   await pressControl('Edit card');
@@ -135,7 +138,7 @@ test('an edit returns to the same card, still revealed', async () => {
 });
 
 test('a card deleted during a review rejoins it on Undo', async () => {
-  await openReview(['SN2', 'E1']);
+  await openReviewRoute(['SN2', 'E1']);
   await pressControl('Edit card');
   await pressControl('Delete card');
   expect(screen.getByText('1 left')).toBeOnTheScreen();
@@ -147,7 +150,7 @@ test('a card deleted during a review rejoins it on Undo', async () => {
 });
 
 test('a failed grade is reported and keeps the card on screen', async () => {
-  await openReview(['SN2']);
+  await openReviewRoute(['SN2']);
   failNextStatement(services);
 
   await submitGrade('Good');
@@ -157,7 +160,7 @@ test('a failed grade is reported and keeps the card on screen', async () => {
 });
 
 test('a timer started on Focus keeps counting in the review that Focus opens', async () => {
-  await openReview(['SN2', 'E1'], { url: '/' });
+  await openReviewRoute(['SN2', 'E1'], { url: '/' });
   await pressControl('Start');
   await pressControl('Not now');
 

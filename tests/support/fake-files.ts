@@ -1,6 +1,6 @@
-import type { Files, PickedFile } from '@/services/interfaces/files';
+import type { Files, SelectedFile } from '@/services/interfaces/files';
 
-export function createPickedFile(name: string, bytes: Uint8Array): PickedFile {
+export function createPickedFile(name: string, bytes: Uint8Array): SelectedFile {
   return {
     name,
     byteCount: bytes.length,
@@ -11,7 +11,7 @@ export function createPickedFile(name: string, bytes: Uint8Array): PickedFile {
 
 export function createFakeFiles() {
   const exportsByUri = new Map<string, Uint8Array>();
-  let nextPickedFile: PickedFile | null = null;
+  let nextPickedFile: SelectedFile | null = null;
 
   const files: Files = {
     pickFile: async () => nextPickedFile,
@@ -35,7 +35,7 @@ export function createFakeFiles() {
     clearCache: async () => exportsByUri.clear(),
   };
 
-  function setPickedFile(file: PickedFile | null) {
+  function setPickedFile(file: SelectedFile | null) {
     nextPickedFile = file;
   }
 

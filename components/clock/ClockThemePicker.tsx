@@ -20,7 +20,7 @@ type Props = {
 
 const PREVIEW_CARD_HEIGHT = 30;
 
-export function ThemePicker({ time, selectedThemeId, onSelect }: Props): ReactNode {
+export function ClockThemePicker({ time, selectedThemeId, onSelect }: Props): ReactNode {
   const isPremium = useIsPremium();
   const previewTime = { hours: time.hours, minutes: time.minutes };
   return (

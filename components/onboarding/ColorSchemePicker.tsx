@@ -56,7 +56,7 @@ function ThemePreview({ colorScheme }: { colorScheme: ColorSchemePreference }): 
   );
 }
 
-export function ThemePicker({ value, onChange }: Props): ReactNode {
+export function ColorSchemePicker({ value, onChange }: Props): ReactNode {
   const styles = useStyles();
   const tileHeight = Math.min(useWindowDimensions().height / 8, MAX_TILE_HEIGHT);
   return (
