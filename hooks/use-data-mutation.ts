@@ -1,4 +1,5 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { type MutationKey, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useRoute } from 'expo-router';
 import { useRef } from 'react';
 
 import { openPaywall } from '@/components/ui/navigation';
@@ -41,6 +42,11 @@ export function reportFailure(
   }
 }
 
+/** The key of every mutation that the current screen starts. */
+export function useScreenMutationKey(): MutationKey {
+  return [useRoute().key];
+}
+
 /** Runs a use case, reports its failure and refreshes the data on screen. */
 export function useDataMutation<Input = void, Result = void>(
   runUseCase: (services: Services, input: Input) => Promise<Result>,
@@ -52,6 +58,7 @@ export function useDataMutation<Input = void, Result = void>(
   const isWritingRef = useRef(false);
 
   const mutation = useMutation({
+    mutationKey: useScreenMutationKey(),
     mutationFn: (input: Input) => runUseCase(services, input),
     onSuccess: (result, input) => onSuccess?.(result, input),
     onError: (error, input): void =>

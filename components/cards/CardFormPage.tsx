@@ -7,7 +7,6 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import { goBack } from '@/components/ui/navigation';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -29,18 +28,13 @@ const LONG_TEXT_PATTERN = /^([^]{80})[^]+/u;
 
 export function CardFormPage({ card }: Props): ReactNode {
   const { fields, errors, duplicate, hasChanges, updateFields, submitForm } = useCardForm(card);
-  const releaseGuard = useDiscardGuard(hasChanges);
+  const closeForm = useDiscardGuard(hasChanges);
   const deck = useDecks().data?.find(({ id }) => id === fields.deckId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const frontRef = useRef<TextInput>(null);
   const backRef = useRef<TextInput>(null);
   const cardId = card.id;
   const isNew = cardId === undefined;
-
-  function closeForm(): void {
-    releaseGuard();
-    goBack();
-  }
 
   function focusSide(side: keyof CardSides): void {
     (side === 'front' ? frontRef : backRef).current?.focus();

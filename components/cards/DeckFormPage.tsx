@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 
 import { SubjectField } from '@/components/subjects/SubjectField';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { goBack } from '@/components/ui/navigation';
 import { Page } from '@/components/ui/Page';
 import { TextField } from '@/components/ui/TextField';
 import { useDataMutation } from '@/hooks/use-data-mutation';
@@ -22,15 +21,14 @@ export function DeckFormPage({ deck }: Props): ReactNode {
   const savedFields = deck ?? EMPTY_FIELDS;
   const { name, subjectId } = { ...savedFields, ...changes };
   const nameError = validateDeckName(name);
-  const releaseGuard = useDiscardGuard(
+  const closeForm = useDiscardGuard(
     name !== savedFields.name || subjectId !== savedFields.subjectId,
   );
   const saveMutation = useDataMutation(saveDeck, {
     failureMessage: 'Couldn’t save the deck.',
     onSuccess: (id) => {
-      releaseGuard();
-      if (deck) goBack();
-      else router.replace({ pathname: '/decks/[id]', params: { id } });
+      if (deck) closeForm();
+      else closeForm(() => router.replace({ pathname: '/decks/[id]', params: { id } }));
     },
   });
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useConfirmation } from '@/components/ui/ConfirmationProvider';
 import { IconButton } from '@/components/ui/IconButton';
-import { goBack } from '@/components/ui/navigation';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useDataMutation } from '@/hooks/use-data-mutation';
 import type { Letter } from '@/services/storage/queries/letters';
 import { deleteLetter } from '@/services/use-cases/letters';
@@ -12,9 +12,10 @@ type Props = { letter: Letter };
 
 export function DeleteLetterButton({ letter }: Props): ReactNode {
   const requestConfirmation = useConfirmation();
+  const closeScreen = useCloseScreen();
   const deleteMutation = useDataMutation(deleteLetter, {
     failureMessage: 'Couldn’t delete the letter.',
-    onSuccess: goBack,
+    onSuccess: () => closeScreen(),
   });
 
   async function confirmDeletion(): Promise<void> {

@@ -37,11 +37,12 @@ export function LetterFormPage({ initialDraft }: Props): ReactNode {
   const bodyHeight = useWindowDimensions().height * BODY_WINDOW_HEIGHT_SHARE;
   const bodyInputRef = useRef<TextInput>(null);
   const { draft, hasSaveFailed, updateDraft } = useLetterDraft(initialDraft);
-  const releaseGuard = useDiscardGuard(hasSaveFailed);
+  const closeForm = useDiscardGuard(hasSaveFailed);
   const { errors, confirmSeal } = useSealLetter(draft, today, () => {
-    releaseGuard();
     Keyboard.dismiss();
-    router.replace({ pathname: '/diary/[id]', params: { id: draft.id, sealed: '1' } });
+    closeForm(() =>
+      router.replace({ pathname: '/diary/[id]', params: { id: draft.id, sealed: '1' } }),
+    );
   });
   const hasText = hasLetterText(draft);
 

@@ -7,7 +7,6 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { useConfirmation } from '@/components/ui/ConfirmationProvider';
 import { DateField } from '@/components/ui/DateField';
 import { ListRow } from '@/components/ui/ListRow';
-import { goBack } from '@/components/ui/navigation';
 import { Page } from '@/components/ui/Page';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { TextField } from '@/components/ui/TextField';
@@ -33,19 +32,15 @@ export function ExamFormPage({ exam }: Props): ReactNode {
   const today = useToday();
   const requestConfirmation = useConfirmation();
   const form = useExamForm({ exam, today, onSaved: (examId) => handleSaved(examId) });
-  const releaseGuard = useDiscardGuard(form.hasChanges);
+  const closeForm = useDiscardGuard(form.hasChanges);
   const deleteMutation = useDataMutation(deleteExam, {
     failureMessage: 'Couldn’t delete the exam.',
-    onSuccess: () => {
-      releaseGuard();
-      router.dismissTo('/goals');
-    },
+    onSuccess: () => closeForm(() => router.dismissTo('/goals')),
   });
 
   function handleSaved(examId: string): void {
-    releaseGuard();
-    if (exam) goBack();
-    else router.replace(`/exams/${examId}`);
+    if (exam) closeForm();
+    else closeForm(() => router.replace(`/exams/${examId}`));
   }
 
   async function confirmDeletion({ id, name }: Exam): Promise<void> {

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 
 import { useConfirmation } from '@/components/ui/ConfirmationProvider';
 import { ListRow } from '@/components/ui/ListRow';
-import { goBack } from '@/components/ui/navigation';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { displayToast } from '@/components/ui/toast';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useDataMutation } from '@/hooks/use-data-mutation';
 import { formatCount } from '@/lib/text/format-count';
 import type { SubjectWithTotals } from '@/services/storage/queries/subjects';
@@ -18,13 +18,14 @@ type Props = { subject: SubjectWithTotals; onDeleted: () => void };
 export function SubjectActions({ subject, onDeleted }: Props): ReactNode {
   const { id, name, archived, sessionCount } = subject;
   const requestConfirmation = useConfirmation();
+  const closeScreen = useCloseScreen();
   const archiveMutation = useDataMutation(setSubjectArchived, {
     failureMessage: 'Couldn’t update the subject.',
     onSuccess: (_, input) => {
       displayToast({
         message: `${name} ${input.archived ? 'archived' : 'is back in your subjects'}`,
       });
-      goBack();
+      closeScreen();
     },
   });
   const deleteMutation = useDataMutation(deleteSubject, {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { goBack } from '@/components/ui/navigation';
 import { Page } from '@/components/ui/Page';
 import { useSubjectForm } from '@/hooks/subjects/use-subject-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -15,12 +14,7 @@ type Props = { subject?: SubjectWithTotals; subjects: Subject[] };
 
 export function SubjectFormPage({ subject, subjects }: Props): ReactNode {
   const form = useSubjectForm({ subject, subjects, onSaved: () => closeForm() });
-  const releaseGuard = useDiscardGuard(form.hasChanges);
-
-  function closeForm(): void {
-    releaseGuard();
-    goBack();
-  }
+  const closeForm = useDiscardGuard(form.hasChanges);
 
   return (
     <Page

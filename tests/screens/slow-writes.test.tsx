@@ -1,37 +1,145 @@
+import { screen } from '@testing-library/react-native';
+
 import { cards } from '@/services/storage/schema/cards';
+import { subjects } from '@/services/storage/schema/subjects';
 import { insertTestDeck } from '@/tests/support/card-fixtures';
-import { createTestServices } from '@/tests/support/create-test-services';
-import { readRows } from '@/tests/support/fixtures';
+import { createTestServices, type TestServices } from '@/tests/support/create-test-services';
+import { insertExam } from '@/tests/support/exam-fixtures';
+import { failNextStatement, insertSubject, readRows } from '@/tests/support/fixtures';
 import { holdStatements } from '@/tests/support/hold-statements';
+import { sealTestLetter } from '@/tests/support/letter-fixtures';
+import { openUrl } from '@/tests/support/open-url';
 import { enterText, getPathname, pressControl, renderApp } from '@/tests/support/render-app';
 
-async function startSlowCardSave() {
-  const services = await createTestServices();
-  const deckId = await insertTestDeck(services);
-  await renderApp(services, `/decks/${deckId}`);
-  await pressControl('Add card');
-  await enterText('Front', 'sol');
-  await enterText('Back', 'sun');
-  const releaseStatements = holdStatements(services, /insert into "cards"/);
-  await pressControl('Save');
-  return { services, deckId, releaseStatements };
-}
+const WRITE_PATTERN = /^\s*(insert|update|delete)/;
+const DISCARD_TITLE = 'Discard your changes?';
 
-test('both save buttons pressed during one write add one card', async () => {
-  const { services, releaseStatements } = await startSlowCardSave();
+let services: TestServices;
 
-  await pressControl('Save and add another');
-  await releaseStatements();
-
-  expect(await readRows(services, cards)).toHaveLength(1);
+beforeEach(async () => {
+  services = await createTestServices();
 });
 
-test('Discard after the save has closed the form does not close a second screen', async () => {
-  const { deckId, releaseStatements } = await startSlowCardSave();
-  await pressControl('Close');
+/** Presses each control while the first one's write is pending, then lets the writes finish. */
+async function pressDuringWrite(...names: string[]) {
+  const releaseStatements = holdStatements(services, WRITE_PATTERN);
+  for (const name of names) await pressControl(name);
   await releaseStatements();
+}
 
-  await pressControl('Discard');
+describe('while a new card is being saved', () => {
+  let deckPath: string;
 
-  expect(getPathname()).toBe(`/decks/${deckId}`);
+  beforeEach(async () => {
+    deckPath = `/decks/${await insertTestDeck(services)}`;
+    await renderApp(services, deckPath);
+    await pressControl('Add card');
+    await enterText('Front', 'sol');
+    await enterText('Back', 'sun');
+  });
+
+  test('the other save button adds no second card', async () => {
+    await pressDuringWrite('Save', 'Save and add another');
+
+    expect(await readRows(services, cards)).toHaveLength(1);
+  });
+
+  test('Close closes only the form, without a question', async () => {
+    await pressDuringWrite('Save', 'Close');
+
+    expect(getPathname()).toBe(deckPath);
+    expect(screen.queryByText(DISCARD_TITLE)).toBeNull();
+  });
+
+  test('Close keeps the typed text if the write then fails', async () => {
+    failNextStatement(services);
+
+    await pressDuringWrite('Save', 'Close');
+
+    expect(screen.getByLabelText('Front')).toHaveDisplayValue('sol');
+  });
+
+  test('a screen that opens stays open, and the form closes after it', async () => {
+    const releaseStatements = holdStatements(services, WRITE_PATTERN);
+    await pressControl('Save');
+    await openUrl('/privacy');
+    await releaseStatements();
+    expect(getPathname()).toBe('/privacy');
+
+    await pressControl('Back');
+
+    expect(getPathname()).toBe(deckPath);
+  });
+});
+
+describe('in the form of a subject', () => {
+  beforeEach(async () => {
+    const subjectId = await insertSubject(services, 'Law');
+    await renderApp(services, '/subjects');
+    await openUrl(`/subjects/${subjectId}`);
+  });
+
+  test.each([
+    ['Save subject', 'Close'],
+    ['Archive subject', 'Close'],
+    ['Save subject', 'Archive subject'],
+    ['Archive subject', 'Save subject'],
+  ])('"%s" and then "%s" close one screen', async (firstName, secondName) => {
+    await pressDuringWrite(firstName, secondName);
+
+    expect(getPathname()).toBe('/subjects');
+  });
+
+  test.each([
+    ['Save subject', 'Archive subject'],
+    ['Archive subject', 'Save subject'],
+  ])('after an edit, "%s" and then "%s" both apply', async (firstName, secondName) => {
+    await enterText('Name', 'Torts');
+
+    await pressDuringWrite(firstName, secondName);
+
+    expect(await readRows(services, subjects)).toMatchObject([{ name: 'Torts', archived: true }]);
+    expect(getPathname()).toBe('/subjects');
+    expect(screen.queryByText(DISCARD_TITLE)).toBeNull();
+  });
+
+  test('archiving keeps an unsaved edit on screen', async () => {
+    await enterText('Name', 'Torts');
+
+    await pressDuringWrite('Archive subject');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Torts');
+    expect(screen.getByRole('button', { name: 'Unarchive subject' })).toBeOnTheScreen();
+  });
+});
+
+test('Close while an unchanged deck is being saved closes one screen', async () => {
+  const deckPath = `/decks/${await insertTestDeck(services)}`;
+  await renderApp(services, deckPath);
+  await openUrl(`${deckPath}/edit`);
+
+  await pressDuringWrite('Save deck', 'Close');
+
+  expect(getPathname()).toBe(deckPath);
+});
+
+test('Close while an unchanged exam is being saved closes one screen', async () => {
+  const examPath = `/exams/${await insertExam(services)}`;
+  await renderApp(services, examPath);
+  await openUrl(`${examPath}/edit`);
+
+  await pressDuringWrite('Save exam', 'Close');
+
+  expect(getPathname()).toBe(examPath);
+});
+
+test('Back while a letter is being deleted closes one screen', async () => {
+  const letterId = await sealTestLetter(services, '2027-02-02');
+  await renderApp(services, '/diary');
+  await openUrl(`/diary/${letterId}`);
+  await pressControl('Delete letter');
+
+  await pressDuringWrite('Delete', 'Back');
+
+  expect(getPathname()).toBe('/diary');
 });
