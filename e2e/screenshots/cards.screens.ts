@@ -24,6 +24,9 @@ test('decks, a deck and search', async ({ page }) => {
 
   await page.getByRole('button', { name: /^What does the ribosome/ }).click();
   await captureScreen(page, 'cards-form-edit');
+
+  await pressControl(page, /^Move to deck/);
+  await captureScreen(page, 'cards-deck-picker');
 });
 
 test('a review from first card to summary', async ({ page }) => {
@@ -44,6 +47,9 @@ test('a review from first card to summary', async ({ page }) => {
     await pressControl(page, /^Good/);
   }
   await captureScreen(page, 'review-summary');
+
+  await pressControl(page, 'Done');
+  await captureScreen(page, 'cards-deck-caught-up');
 });
 
 test('no decks, then the longest text', async ({ page }) => {
@@ -70,6 +76,8 @@ test('no decks, then the longest text', async ({ page }) => {
   await captureScreen(page, 'cards-form-duplicate');
 
   await pressControl(page, 'Close');
+  await captureScreen(page, 'cards-form-discard');
+
   await pressControl(page, 'Discard');
   await pressControl(page, 'Review 1 due');
   await pressControl(page, 'Show answer');

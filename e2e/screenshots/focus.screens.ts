@@ -1,4 +1,4 @@
-import { captureScreen } from '@/e2e/support/capture-screen';
+import { captureScreen, scrollToEnd } from '@/e2e/support/capture-screen';
 import { openApp, openEmptyApp, pressControl, test } from '@/e2e/support/test';
 import { holdStepper, startFirstSession } from '@/e2e/support/timer';
 
@@ -17,6 +17,9 @@ test('a session with sample data', async ({ page }) => {
 
   await pressControl(page, 'Skip');
   await captureScreen(page, 'focus-skipped');
+
+  await scrollToEnd(page);
+  await captureScreen(page, 'focus-end');
 });
 
 test('a first session', async ({ page }) => {
@@ -49,6 +52,9 @@ test('a phase that ends over the flip clock', async ({ page }) => {
 test('settings, then the longest session', async ({ page }) => {
   await openEmptyApp(page, '/timer-settings');
   await captureScreen(page, 'timer-settings');
+
+  await scrollToEnd(page);
+  await captureScreen(page, 'timer-settings-end');
 
   await pressControl(page, '90 / 20', 'radio');
   await holdStepper(page, 'Increase Focus', '120 min');

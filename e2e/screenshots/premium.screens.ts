@@ -1,4 +1,4 @@
-import { captureScreen } from '@/e2e/support/capture-screen';
+import { captureScreen, scrollToEnd } from '@/e2e/support/capture-screen';
 import { openApp, openEmptyApp, pressControl, test } from '@/e2e/support/test';
 
 const BUY_YEARLY = 'Buy for $19.99 a year';
@@ -36,14 +36,31 @@ test('Paywall: slow store', async ({ page }) => {
   await page.clock.fastForward(20_000);
   await pressControl(page, BUY_YEARLY);
   await captureScreen(page, 'paywall-buying');
+});
 
+test('Paywall: a purchase that times out', async ({ page }) => {
+  await openEmptyApp(page, '/paywall?store=slow');
+  await page.clock.fastForward(20_000);
+  await pressControl(page, BUY_YEARLY);
   await page.clock.fastForward(30_000);
+  await page.getByText(/^The store took too long/).waitFor();
   await captureScreen(page, 'paywall-timeout');
 });
 
 test('Paywall: already Premium', async ({ page }) => {
   await openEmptyApp(page, '/paywall?premium=1');
   await captureScreen(page, 'paywall-already-premium');
+
+  await scrollToEnd(page);
+  await captureScreen(page, 'paywall-end');
+});
+
+test('the end of More with Premium', async ({ page }) => {
+  await openApp(page, '/more?data=sample&premium=1');
+  await captureScreen(page, 'more-premium');
+
+  await scrollToEnd(page);
+  await captureScreen(page, 'more-end');
 });
 
 test('More, support and privacy', async ({ page }) => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen } from '@/e2e/support/capture-screen';
+import { captureScreen, scrollToEnd } from '@/e2e/support/capture-screen';
 import { openApp, openEmptyApp, pressControl, test } from '@/e2e/support/test';
 
 const TEMPLATE_NAMES = ['Summit', 'Paper', 'Bars'];
@@ -16,12 +16,6 @@ async function exportTemplates(page: Page, name: string) {
     await pressControl(page, 'Share');
     await (await download).saveAs(`screenshots/exports/${name}-${templateName.toLowerCase()}.png`);
   }
-}
-
-async function scrollToEnd(page: Page) {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await page.mouse.move(200, 400);
-  await page.mouse.wheel(0, 3000);
 }
 
 test('Premium stats', async ({ page }) => {
@@ -76,6 +70,9 @@ test('history', async ({ page }) => {
     .first()
     .click();
   await captureScreen(page, 'history-session');
+
+  await pressControl(page, 'Delete session');
+  await captureScreen(page, 'history-deleted');
 });
 
 test('achievements', async ({ page }) => {
@@ -84,6 +81,11 @@ test('achievements', async ({ page }) => {
 
   await pressControl(page, /^30-day streak/);
   await captureScreen(page, 'achievements-detail');
+});
+
+test('no achievements', async ({ page }) => {
+  await openEmptyApp(page, '/achievements');
+  await captureScreen(page, 'achievements-none');
 });
 
 test('share card', async ({ page }) => {
