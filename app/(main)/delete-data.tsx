@@ -1,3 +1,4 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -6,7 +7,7 @@ import { DataSummary } from '@/components/backup/DataSummary';
 import { ExportOffer } from '@/components/backup/ExportOffer';
 import { TaskProgress } from '@/components/backup/TaskProgress';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { TextField } from '@/components/ui/TextField';
 import { useColors } from '@/context/ThemeContext';
@@ -33,9 +34,18 @@ export default function DeleteDataRoute(): ReactNode {
   return (
     <Page
       title="Delete all data"
-      body="form"
       footer={
         <TaskProgress label="Exporting" task={backupExport}>
+          <TextField
+            label={`Type ${CONFIRMATION_WORD} to confirm`}
+            value={typedText}
+            onChangeText={setTypedText}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            readOnly={isBusy}
+            returnKeyType="done"
+          />
           <ActionButton
             label={isDeleting ? 'Deleting…' : 'Delete everything'}
             variant="danger"
@@ -54,20 +64,13 @@ export default function DeleteDataRoute(): ReactNode {
         rowCounts={useRowCounts().data}
       />
       <ExportOffer onExport={isBusy ? undefined : () => backupExport.start()} />
-      <TextField
-        label={`Type ${CONFIRMATION_WORD} to confirm`}
-        value={typedText}
-        onChangeText={setTypedText}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        readOnly={isBusy}
-        returnKeyType="done"
-      />
       {isPremium && (
-        <AppText variant="caption" color="textSecondary">
-          This doesn’t cancel Premium. It comes back the next time Switchback reaches the store.
-        </AppText>
+        <Notice
+          icon={Sparkles}
+          iconColor="accent"
+          title="This doesn’t cancel Premium"
+          message="It comes back the next time Switchback reaches the store."
+        />
       )}
     </Page>
   );

@@ -20,7 +20,7 @@ export default function HistoryRoute(): ReactNode {
   const [sheet, setSheet] = useState<{ session: Session; isOpen: boolean } | null>(null);
 
   return (
-    <Page title="History" body="fixed">
+    <Page title="History" body="list">
       <QueryContent query={daysQuery}>
         {(days) =>
           days.length === 0 ? (

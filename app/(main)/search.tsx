@@ -22,7 +22,7 @@ export default function SearchRoute(): ReactNode {
   if (scopeName === null) return <NotFoundPage itemName="deck" />;
 
   return (
-    <Page title={scopeName ?? undefined} body="fixed">
+    <Page title={scopeName ?? undefined} body="list">
       <TextField
         label="Search"
         placeholder="Words from the front or back"

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { Page } from '@/components/ui/Page';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StepperRow } from '@/components/ui/StepperRow';
 import { ToggleRow } from '@/components/ui/ToggleRow';
@@ -41,9 +40,9 @@ export default function TimerSettingsRoute(): ReactNode {
 
   return (
     <Page title="Timer settings">
-      <SectionLabel title="Lengths" />
       <SegmentedControl
-        label="Focus and break presets"
+        label="Focus and break lengths"
+        isLabelVisible
         segments={PRESET_SEGMENTS}
         value={presetIndex}
         onChange={(index) => updateSettings({ ...TIMER_PRESETS[index] })}
@@ -65,12 +64,12 @@ export default function TimerSettingsRoute(): ReactNode {
         title="Cycle"
         footnote={
           settings.autoStart
-            ? 'While Switchback is closed, the timer stops after the long break.'
-            : undefined
+            ? 'A long break ends each cycle. While Switchback is closed, the timer stops after it.'
+            : 'A long break ends each cycle.'
         }
       >
         <StepperRow
-          title="Sessions before a long break"
+          title="Sessions per cycle"
           value={settings.longEvery}
           range={TIMER_SETTING_RANGES.longEvery}
           formatValue={String}

@@ -26,7 +26,7 @@ export function DeckPage({ deck }: Props): ReactNode {
   return (
     <Page
       title={deck.name}
-      body={hasCards ? 'fixed' : 'scroll'}
+      body={hasCards ? 'list' : 'scroll'}
       actions={
         <IconButton icon={Ellipsis} label="Deck options" onPress={() => setIsSheetOpen(true)} />
       }

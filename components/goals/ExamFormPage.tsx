@@ -46,7 +46,7 @@ export function ExamFormPage({ exam }: Props): ReactNode {
   async function confirmDeletion({ id, name }: Exam): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Delete ${name}?`,
-      message: 'Its mountain and countdown go. Your sessions and cards stay.',
+      message: 'This removes its countdown and mountain. Your sessions and cards stay.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });

@@ -35,9 +35,10 @@ const THUMBNAIL_SIZE = 64;
 /** An exam in the Goals list. */
 export function ExamPanel({ exam, today, isLarge }: Props): ReactNode {
   const { surface } = useColors();
-  const { contentWidth } = usePageLayout();
+  const { contentWidth, isNarrow } = usePageLayout();
   const isTextLarge = useIsTextLarge();
   const hasThumbnail = !isLarge && !isTextLarge;
+  const isCompact = isNarrow && !isLarge;
   const { name, examDate, totalMinutes } = exam;
   const { status, progress, remainingDayCount } = getExamCountdown(exam, today);
   const hasFlag = status !== 'upcoming';
@@ -72,7 +73,11 @@ export function ExamPanel({ exam, today, isLarge }: Props): ReactNode {
           </View>
         )}
         <View style={styles.text}>
-          <AppText variant="headline" numberOfLines={isTextLarge ? 4 : 2} style={styles.line}>
+          <AppText
+            variant={isCompact ? 'callout' : 'headline'}
+            numberOfLines={isTextLarge ? 4 : 2}
+            style={styles.line}
+          >
             {name}
           </AppText>
           <AppText variant="caption" color="textSecondary">
@@ -82,7 +87,7 @@ export function ExamPanel({ exam, today, isLarge }: Props): ReactNode {
         {status === 'completed' ? (
           <Icon icon={Check} color="success" />
         ) : (
-          <View style={isTextLarge ? styles.stackedCountdown : styles.countdown}>
+          <View style={isTextLarge || isCompact ? styles.stackedCountdown : styles.countdown}>
             <AppText
               variant={isLarge ? 'title' : 'headline'}
               weight="bold"

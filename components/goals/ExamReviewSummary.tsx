@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FigureStrip } from '@/components/ui/FigureStrip';
 import { IconTile } from '@/components/ui/IconTile';
 import { goBack } from '@/components/ui/navigation';
 import { useColors } from '@/context/ThemeContext';
@@ -22,24 +21,19 @@ export function ExamReviewSummary({ review: { answers } }: Props): ReactNode {
   const { success } = useColors();
   const missedCount = answers.filter(({ gradeRecord }) => gradeRecord !== null).length;
   const hasAnswers = answers.length > 0;
+  const figures = [
+    { value: formatNumber(answers.length), label: 'practised' },
+    { value: formatNumber(answers.length - missedCount), label: 'remembered' },
+    { value: formatNumber(missedCount), label: 'missed' },
+  ];
   return (
-    <>
-      <EmptyState
-        picture={<IconTile icon={Check} tint={success} size={80} />}
-        title={hasAnswers ? 'Exam review done' : 'Nothing to practise'}
-        message={describeOutcome(answers.length, missedCount)}
-      >
-        <ActionButton label="Done" onPress={goBack} />
-      </EmptyState>
-      {hasAnswers && (
-        <FigureStrip
-          figures={[
-            { value: formatNumber(answers.length), label: 'practised' },
-            { value: formatNumber(answers.length - missedCount), label: 'remembered' },
-            { value: formatNumber(missedCount), label: 'missed' },
-          ]}
-        />
-      )}
-    </>
+    <EmptyState
+      picture={<IconTile icon={Check} tint={success} size={80} />}
+      title={hasAnswers ? 'Exam review done' : 'Nothing to practise'}
+      message={describeOutcome(answers.length, missedCount)}
+      figures={hasAnswers ? figures : undefined}
+    >
+      <ActionButton label="Done" onPress={goBack} />
+    </EmptyState>
   );
 }

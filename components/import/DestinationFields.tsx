@@ -5,7 +5,6 @@ import { SubjectField } from '@/components/subjects/SubjectField';
 import { ListRow } from '@/components/ui/ListRow';
 import { openPaywall } from '@/components/ui/navigation';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import type { ImportDestination } from '@/hooks/import/use-import-destination';
@@ -25,18 +24,16 @@ export function DestinationFields({ destination, newDeckName, onPickDeck }: Prop
   return (
     <>
       {hasDecks && (
-        <>
-          <SectionLabel title="Add to" />
-          <SegmentedControl
-            label="Add to"
-            segments={[
-              { value: 'new', label: 'New deck', isLocked: !canCreateDeck },
-              { value: 'existing', label: 'Existing deck' },
-            ]}
-            value={kind}
-            onChange={handleKind}
-          />
-        </>
+        <SegmentedControl
+          label="Add to"
+          isLabelVisible
+          segments={[
+            { value: 'new', label: 'New deck', isLocked: !canCreateDeck },
+            { value: 'existing', label: 'Existing deck' },
+          ]}
+          value={kind}
+          onChange={handleKind}
+        />
       )}
       {kind === 'new' ? (
         <>

@@ -30,7 +30,7 @@ export function EncodingSheet({
   return (
     <Sheet title="Encoding" isOpen={isOpen} onClose={onClose}>
       <AppText variant="paragraph" color="textSecondary">
-        Pick the one in which your text looks right.
+        Pick the one that looks right.
       </AppText>
       <RowGroup>
         {ENCODING_CHOICES.map(({ value, label }) => (

@@ -24,7 +24,7 @@ export function ImportListPage<Item>({
 }: Props<Item>): ReactNode {
   const { bottomInset } = usePageLayout();
   return (
-    <ImportStepPage body="fixed" {...pageProps}>
+    <ImportStepPage body="list" {...pageProps}>
       <FlatList
         data={items}
         tabIndex={0}

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FigureStrip } from '@/components/ui/FigureStrip';
 import { IconTile } from '@/components/ui/IconTile';
 import { Page } from '@/components/ui/Page';
 import { useColors } from '@/context/ThemeContext';
@@ -44,10 +43,8 @@ export function ImportResultPage({ result, onImportMore }: Props): ReactNode {
         picture={<IconTile icon={Check} tint={colors.success} size={80} />}
         title={title}
         message={`Added to “${deckName}”.`}
+        figures={figures}
       >
-        <View style={styles.figures}>
-          <FigureStrip figures={figures} />
-        </View>
         <ActionButton
           label="Review now"
           onPress={() => router.replace({ pathname: '/review', params: { deckId } })}
@@ -64,5 +61,3 @@ export function ImportResultPage({ result, onImportMore }: Props): ReactNode {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ figures: { marginBottom: 16 } });

@@ -7,7 +7,6 @@ import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
 import { Page } from '@/components/ui/Page';
 import { Panel } from '@/components/ui/Panel';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { useDataMutation } from '@/hooks/use-data-mutation';
@@ -74,9 +73,10 @@ export function ImportSourcePage({ text, onChangeText, onSubmit }: Props): React
         autoCorrect={false}
         style={styles.input}
       />
-      <SectionLabel title="Coming from" />
+
       <SegmentedControl
         label="Coming from"
+        isLabelVisible
         segments={PROGRAM_SEGMENTS}
         value={programName}
         onChange={setProgramName}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { describePace } from '@/lib/import/describe-import';
 import { DAILY_PACES, type DailyPace } from '@/lib/import/spread-due-dates';
@@ -16,14 +15,14 @@ const PACE_SEGMENTS = DAILY_PACES.map((value) => ({
 export function PaceField({ cardCount, pace, onChange }: Props): ReactNode {
   return (
     <>
-      <SectionLabel title="Start with" />
       <SegmentedControl
         label="Start with"
+        isLabelVisible
         segments={PACE_SEGMENTS}
         value={pace}
         onChange={onChange}
       />
-      <AppText variant="caption" color="textSecondary" isCentered aria-live="polite">
+      <AppText variant="caption" color="textSecondary" aria-live="polite">
         {describePace(cardCount, pace)}
       </AppText>
     </>

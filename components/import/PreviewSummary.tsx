@@ -33,7 +33,7 @@ export function PreviewSummary({
           <AppText role="heading" variant="title">
             {cards.length === 0 ? 'No cards to add' : formatCount(cards.length, 'card')}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {`${skippedLabel} · ${sourceName}`}
           </AppText>
         </View>

@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Logo } from '@/components/ui/Logo';
 import { Page } from '@/components/ui/Page';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { usePageLayout } from '@/components/ui/use-page-layout';
 import { useColors } from '@/context/ThemeContext';
 import { usePreference, useUpdatePreference } from '@/hooks/use-preference';
 
@@ -23,6 +24,7 @@ const MAX_HERO_HEIGHT = 560;
 export function WelcomeStep({ onContinue }: Props): ReactNode {
   const colors = useColors();
   const { height } = useWindowDimensions();
+  const { isNarrow } = usePageLayout();
   const { colorScheme } = usePreference('app');
   const updateAppPreference = useUpdatePreference('app');
   const heroHeight = Math.min(Math.max(height - CONTENT_HEIGHT, MIN_HERO_HEIGHT), MAX_HERO_HEIGHT);
@@ -48,8 +50,8 @@ export function WelcomeStep({ onContinue }: Props): ReactNode {
           Switchback
         </AppText>
       </View>
-      <AppText weight="regular" color="textSecondary">
-        Focus, remember, and climb to exam day. Works offline, with no account.
+      <AppText variant={isNarrow ? 'paragraph' : 'body'} weight="regular" color="textSecondary">
+        Focus, remember, and climb to exam day. Works&nbsp;offline, with no account.
       </AppText>
       <SectionLabel title="Pick a look" />
       <ColorSchemePicker
@@ -61,5 +63,5 @@ export function WelcomeStep({ onContinue }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  brand: { flexDirection: 'row', alignItems: 'center', gap: 10, marginBottom: -4 },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: 8, marginBottom: -4 },
 });

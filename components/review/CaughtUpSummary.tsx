@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FigureStrip } from '@/components/ui/FigureStrip';
 import { IconTile } from '@/components/ui/IconTile';
 import { goBack } from '@/components/ui/navigation';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -27,6 +26,12 @@ export function CaughtUpSummary({ session, onReviewLaterCards }: Props): ReactNo
   const { nextDueAt, laterTodayCount } = session;
   const { latestEntries, rememberedCount, missedCount } = summarizeReview(session.history);
   const unlistedCount = latestEntries.length - MAX_LISTED_CARD_COUNT;
+  const hasAnswers = latestEntries.length > 0;
+  const figures = [
+    { value: formatNumber(latestEntries.length), label: 'reviewed' },
+    { value: formatNumber(rememberedCount), label: 'remembered' },
+    { value: formatNumber(missedCount), label: 'missed' },
+  ];
 
   return (
     <>
@@ -38,6 +43,7 @@ export function CaughtUpSummary({ session, onReviewLaterCards }: Props): ReactNo
             ? 'There are no cards here yet.'
             : `Your next card is due ${formatDueTime(nextDueAt, today, locale.uses24HourClock())}.`
         }
+        figures={hasAnswers ? figures : undefined}
       >
         <ActionButton label="Done" onPress={goBack} />
         {laterTodayCount > 0 && (
@@ -48,26 +54,17 @@ export function CaughtUpSummary({ session, onReviewLaterCards }: Props): ReactNo
           />
         )}
       </EmptyState>
-      {latestEntries.length > 0 && (
-        <>
-          <FigureStrip
-            figures={[
-              { value: formatNumber(latestEntries.length), label: 'reviewed' },
-              { value: formatNumber(rememberedCount), label: 'remembered' },
-              { value: formatNumber(missedCount), label: 'missed' },
-            ]}
-          />
-          <RowGroup
-            title="Just reviewed"
-            footnote={
-              unlistedCount > 0 ? `And ${formatCount(unlistedCount, 'earlier card')}.` : undefined
-            }
-          >
-            {latestEntries.slice(0, MAX_LISTED_CARD_COUNT).map((entry) => (
-              <ReviewedCardRow key={entry.card.id} entry={entry} />
-            ))}
-          </RowGroup>
-        </>
+      {hasAnswers && (
+        <RowGroup
+          title="Just reviewed"
+          footnote={
+            unlistedCount > 0 ? `And ${formatCount(unlistedCount, 'earlier card')}.` : undefined
+          }
+        >
+          {latestEntries.slice(0, MAX_LISTED_CARD_COUNT).map((entry) => (
+            <ReviewedCardRow key={entry.card.id} entry={entry} />
+          ))}
+        </RowGroup>
       )}
     </>
   );

@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { openPaywall } from '@/components/ui/navigation';
 import { Panel } from '@/components/ui/Panel';
 import { PressableScale } from '@/components/ui/PressableScale';
+import { usePageLayout } from '@/components/ui/use-page-layout';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
 import { useServices } from '@/context/ServicesContext';
 import { createThemedStyles } from '@/context/ThemeContext';
@@ -34,6 +35,7 @@ const SOUND_DESCRIPTIONS: Record<SoundId, string> = {
 
 export function SoundPanel({ soundId }: Props): ReactNode {
   const styles = useStyles();
+  const { isNarrow } = usePageLayout();
   const { audio, haptics } = useServices();
   const volume = usePreference('sound')[soundId];
   const updateVolumes = useUpdatePreference('sound');
@@ -58,7 +60,7 @@ export function SoundPanel({ soundId }: Props): ReactNode {
         onPress={handleToggle}
         style={styles.row}
       >
-        <SoundTile soundId={soundId} size={60} borderRadius={RADIUS.small} />
+        <SoundTile soundId={soundId} size={isNarrow ? 48 : 60} borderRadius={RADIUS.small} />
         <View style={styles.text}>
           <AppText variant="headline">{name}</AppText>
           <AppText variant="caption" color="textSecondary">
@@ -88,7 +90,7 @@ export function SoundPanel({ soundId }: Props): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   panel: { paddingBottom: 4, gap: 2 },
   playingPanel: { borderColor: colors.primary },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1 },
   toggle: {
     width: MIN_TOUCH_SIZE,

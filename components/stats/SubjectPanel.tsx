@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 20,
+    gap: 16,
   },
   legend: { flexGrow: 1, flexShrink: 1, gap: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },

@@ -19,9 +19,10 @@ import { TimerDial } from './TimerDial';
 type Props = { timer: Timer };
 
 const MAIN_BUTTON_LABELS = { stopped: 'Start', running: 'Pause', paused: 'Resume' };
-const SIDE_BUTTON_SIZE = 56;
 /** Below this height the timer is set tighter, so that a toast clears its controls. */
 const SHORT_WINDOW_HEIGHT = 640;
+const REGULAR_SIZES = { gap: 16, sideButtonSize: 56, mainButtonHeight: 60, paddingBottom: 8 };
+const SHORT_SIZES = { gap: 8, sideButtonSize: 48, mainButtonHeight: 52, paddingBottom: 0 };
 
 export function FocusTimer({ timer }: Props): ReactNode {
   const colors = useColors();
@@ -29,10 +30,13 @@ export function FocusTimer({ timer }: Props): ReactNode {
   const subject = useSubject(timer.subjectId);
   const tint = subject?.color ?? colors.primary;
   const isRunning = timer.status === 'running';
-  const gap = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 8 : 16;
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { gap, sideButtonSize, mainButtonHeight, paddingBottom } = isShort
+    ? SHORT_SIZES
+    : REGULAR_SIZES;
 
   return (
-    <View style={[styles.timer, { gap }]}>
+    <View style={[styles.timer, { gap, paddingBottom }]}>
       <SubjectSelector subject={subject} onSelect={commands.selectSubject} />
       <View style={[styles.progress, { gap }]}>
         <TimerDial timer={timer} tint={tint} onExtend={commands.extendPhase} />
@@ -42,7 +46,7 @@ export function FocusTimer({ timer }: Props): ReactNode {
         <IconButton
           icon={RotateCcw}
           label="Reset"
-          size={SIDE_BUTTON_SIZE}
+          size={sideButtonSize}
           isDisabled={timer.status === 'stopped'}
           onPress={commands.resetPhase}
         />
@@ -51,12 +55,12 @@ export function FocusTimer({ timer }: Props): ReactNode {
           icon={isRunning ? Pause : Play}
           isIconFilled
           onPress={isRunning ? commands.pauseTimer : commands.startTimer}
-          style={styles.mainButton}
+          style={[styles.mainButton, { minHeight: mainButtonHeight }]}
         />
         <IconButton
           icon={SkipForward}
           label="Skip"
-          size={SIDE_BUTTON_SIZE}
+          size={sideButtonSize}
           onPress={commands.skipPhase}
         />
       </View>
@@ -65,12 +69,7 @@ export function FocusTimer({ timer }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  timer: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'space-around',
-    paddingBottom: 8,
-  },
+  timer: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-around' },
   progress: { alignItems: 'center' },
   controls: {
     width: '100%',
@@ -79,5 +78,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 16,
   },
-  mainButton: { flex: 1, minHeight: 60, paddingHorizontal: 8, borderRadius: RADIUS.pill },
+  mainButton: { flex: 1, paddingHorizontal: 8, borderRadius: RADIUS.pill },
 });

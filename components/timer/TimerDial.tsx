@@ -18,7 +18,7 @@ import { TimerRing } from './TimerRing';
 
 type Props = { timer: Timer; tint: string; onExtend: () => void };
 
-const MIN_RING_SIZE = 200;
+const MIN_RING_SIZE = 196;
 const MAX_RING_SIZE = 400;
 const MAX_RING_WIDTH_RATIO = 0.86;
 /** The height of everything else on Focus, so that the screen fits without scrolling. */
@@ -43,6 +43,7 @@ export function TimerDial({ timer, tint, onExtend }: Props): ReactNode {
   const freeHeight = height - topInset - bottomInset - RESERVED_HEIGHT;
   const fittedSize = Math.min(freeHeight, contentWidth * MAX_RING_WIDTH_RATIO, MAX_RING_SIZE);
   const size = Math.round(Math.max(fittedSize, MIN_RING_SIZE));
+  const detailVariant = isNarrow ? 'footnote' : 'caption';
   const canExtend = timer.status !== 'stopped' && timer.lengthMin < MAX_PHASE_MIN;
 
   return (
@@ -56,11 +57,7 @@ export function TimerDial({ timer, tint, onExtend }: Props): ReactNode {
         {PHASE_LABELS[timer.phase]}
       </AppText>
       <TimerDigits timer={timer} ringSize={size} />
-      <AppText
-        variant={isNarrow ? 'footnote' : 'caption'}
-        color="textSecondary"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
+      <AppText variant={detailVariant} color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {describeStatus(timer, locale.uses24HourClock())}
       </AppText>
       {canExtend && (
@@ -71,7 +68,7 @@ export function TimerDial({ timer, tint, onExtend }: Props): ReactNode {
           style={[styles.extendButton, { bottom: size * 0.19 - MIN_TOUCH_SIZE / 2 }]}
         >
           <View style={styles.extendPill}>
-            <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.1}>
+            <AppText variant={detailVariant} color="textSecondary" maxFontSizeMultiplier={1.1}>
               {`+${EXTENSION_MIN} min`}
             </AppText>
           </View>

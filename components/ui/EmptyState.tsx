@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { type Figure, FigureStrip } from './FigureStrip';
 import { IconTile } from './IconTile';
 
 type Props = {
@@ -11,12 +12,15 @@ type Props = {
   /** A drawing; `icon` is the simpler alternative. */
   picture?: ReactNode;
   icon?: LucideIcon;
+  /** The results of a finished task, shown above the buttons. */
+  figures?: Figure[];
   /** Buttons that say what to do next. */
   children?: ReactNode;
 };
 
 /** Fills its parent with a centred picture, prompt and actions. */
-export function EmptyState({ title, message, picture, icon, children }: Props): ReactNode {
+export function EmptyState({ title, message, picture, icon, figures, children }: Props): ReactNode {
+  const blockStyle = [styles.block, figures && styles.wideBlock];
   return (
     <View style={styles.container}>
       <View aria-hidden style={styles.picture}>
@@ -28,7 +32,12 @@ export function EmptyState({ title, message, picture, icon, children }: Props): 
       <AppText variant="paragraph" color="textSecondary" isCentered style={styles.message}>
         {message}
       </AppText>
-      <View style={styles.actions}>{children}</View>
+      {figures && (
+        <View style={blockStyle}>
+          <FigureStrip figures={figures} />
+        </View>
+      )}
+      <View style={blockStyle}>{children}</View>
     </View>
   );
 }
@@ -43,5 +52,6 @@ const styles = StyleSheet.create({
   },
   picture: { marginBottom: 16 },
   message: { maxWidth: 320 },
-  actions: { width: '100%', maxWidth: 262, gap: 8, marginTop: 12 },
+  block: { width: '100%', maxWidth: 288, gap: 8, marginTop: 12 },
+  wideBlock: { maxWidth: 400 },
 });

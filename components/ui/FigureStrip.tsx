@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 import { Panel } from './Panel';
 import { usePageLayout } from './use-page-layout';
 
-type Figure = { value: string; label: string; accentIcon?: LucideIcon };
+export type Figure = { value: string; label: string; accentIcon?: LucideIcon };
 
 type Props = { figures: Figure[] };
 

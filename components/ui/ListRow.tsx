@@ -8,6 +8,7 @@ import { BUTTON_HEIGHT } from '@/constants/layout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
+import { usePageLayout } from './use-page-layout';
 
 type Props = {
   title: string;
@@ -40,13 +41,19 @@ export function ListRow({
   role = 'button',
   isChecked,
 }: Props): ReactNode {
+  const { isNarrow } = usePageLayout();
   const hasChevron = trailing === undefined && onPress !== undefined && !isDestructive;
   const content = (
     <>
       {leading}
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
       <View style={!isStacked && styles.text}>
-        <AppText color={isDestructive ? 'danger' : 'text'} style={styles.line}>
+        <AppText
+          variant={isNarrow ? 'callout' : 'body'}
+          weight="medium"
+          color={isDestructive ? 'danger' : 'text'}
+          style={styles.line}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (
@@ -57,7 +64,7 @@ export function ListRow({
       </View>
       {value !== undefined && (
         <AppText
-          variant="callout"
+          variant={isNarrow ? 'caption' : 'callout'}
           weight="medium"
           color="textSecondary"
           numberOfLines={2}

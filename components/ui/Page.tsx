@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { TAB_BAR_HEIGHT } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 
-import { PageFooter } from './PageFooter';
+import { FOOTER_FADE_HEIGHT, PageFooter } from './PageFooter';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { usePageLayout } from './use-page-layout';
 
@@ -13,9 +13,9 @@ type Props = PageHeaderProps & {
   children: ReactNode;
   /**
    * `scroll` is a scrolling column; `form` also keeps the focused field above the keyboard;
-   * `fixed` is a column that does not scroll, for a virtualized list or a full-height layout.
+   * `list` holds a virtualized list, which scrolls itself; `fixed` is a full-height layout.
    */
-  body?: 'scroll' | 'form' | 'fixed';
+  body?: 'scroll' | 'form' | 'list' | 'fixed';
   /** A full-width picture that starts behind the header and scrolls with the content. */
   hero?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
@@ -56,10 +56,21 @@ export function Page({
         <PageHeader {...headerProps} />
       </View>
       {body === 'scroll' && <ScrollView {...scrollProps} />}
-      {body === 'form' && <KeyboardAwareScrollView bottomOffset={footerHeight} {...scrollProps} />}
-      {body === 'fixed' && <View style={[styles.fixedColumn, columnStyle]}>{children}</View>}
+      {body === 'form' && (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + FOOTER_FADE_HEIGHT}
+          {...scrollProps}
+        />
+      )}
+      {(body === 'list' || body === 'fixed') && (
+        <View style={[styles.fixedColumn, columnStyle]}>{children}</View>
+      )}
       {footer ? (
-        <PageFooter height={footerHeight} onHeightChange={setFooterHeight}>
+        <PageFooter
+          hasFade={body !== 'fixed'}
+          height={footerHeight}
+          onHeightChange={setFooterHeight}
+        >
           {footer}
         </PageFooter>
       ) : null}

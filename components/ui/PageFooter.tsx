@@ -4,15 +4,23 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { createThemedStyles } from '@/context/ThemeContext';
 
+import { EdgeFade } from './EdgeFade';
 import { FooterHeightContext } from './ToastProvider';
 import { usePageLayout } from './use-page-layout';
 
-type Props = { height: number; onHeightChange: (height: number) => void; children: ReactNode };
+type Props = {
+  /** Fades the content that scrolls under the footer. */
+  hasFade: boolean;
+  height: number;
+  onHeightChange: (height: number) => void;
+  children: ReactNode;
+};
 
 const FOOTER_PADDING = 12;
+export const FOOTER_FADE_HEIGHT = 20;
 
 /** The buttons at the bottom of a `Page`. They stay above the keyboard and below any toast. */
-export function PageFooter({ height, onHeightChange, children }: Props): ReactNode {
+export function PageFooter({ hasFade, height, onHeightChange, children }: Props): ReactNode {
   const styles = useStyles();
   const { columnStyle, bottomInset } = usePageLayout();
   const reportFooterHeight = use(FooterHeightContext);
@@ -30,6 +38,7 @@ export function PageFooter({ height, onHeightChange, children }: Props): ReactNo
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       style={[styles.footer, columnStyle, { paddingBottom: bottomInset }]}
     >
+      {hasFade && <EdgeFade style={{ top: -FOOTER_FADE_HEIGHT, height: FOOTER_FADE_HEIGHT }} />}
       {children}
     </KeyboardStickyView>
   );

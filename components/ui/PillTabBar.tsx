@@ -6,6 +6,7 @@ import { MAX_CONTENT_WIDTH, RADIUS, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
+import { EdgeFade } from './EdgeFade';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { usePageLayout } from './use-page-layout';
@@ -22,28 +23,36 @@ export function PillTabBar({ tabs, selectedName, onSelect }: Props): ReactNode {
   const styles = useStyles();
   const { bottomInset, contentWidth } = usePageLayout();
   return (
-    <View role="tablist" style={[styles.bar, { bottom: bottomInset, width: contentWidth + 8 }]}>
-      {tabs.map(({ name, label, icon }) => {
-        const isSelected = name === selectedName;
-        const color = isSelected ? 'text' : 'textSecondary';
-        return (
-          <PressableScale
-            key={name}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            isRepeatable
-            onPress={() => onSelect(name)}
-            style={[styles.tab, isSelected && styles.selected]}
-          >
-            <Icon icon={icon} color={color} />
-            <AppText variant="footnote" weight="semibold" color={color} maxFontSizeMultiplier={1.3}>
-              {label}
-            </AppText>
-          </PressableScale>
-        );
-      })}
-    </View>
+    <>
+      <EdgeFade style={{ bottom: 0, height: bottomInset + TAB_BAR_HEIGHT }} />
+      <View role="tablist" style={[styles.bar, { bottom: bottomInset, width: contentWidth + 8 }]}>
+        {tabs.map(({ name, label, icon }) => {
+          const isSelected = name === selectedName;
+          const color = isSelected ? 'text' : 'textSecondary';
+          return (
+            <PressableScale
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={isSelected}
+              isRepeatable
+              onPress={() => onSelect(name)}
+              style={[styles.tab, isSelected && styles.selected]}
+            >
+              <Icon icon={icon} color={color} />
+              <AppText
+                variant="footnote"
+                weight="semibold"
+                color={color}
+                maxFontSizeMultiplier={1.3}
+              >
+                {label}
+              </AppText>
+            </PressableScale>
+          );
+        })}
+      </View>
+    </>
   );
 }
 

@@ -1,6 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
@@ -13,10 +14,12 @@ type Props = { title?: string; footnote?: string; children: ReactNode };
 export function RowGroup({ title, footnote, children }: Props): ReactNode {
   const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
+  // One labelled row is a form field, and takes the shape of a `TextField`.
+  const isField = title !== undefined && rows.length === 1;
   return (
     <View style={styles.group}>
       {title !== undefined && <SectionLabel title={title} />}
-      <Panel style={styles.panel}>
+      <Panel style={[styles.panel, isField && styles.field]}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
             {index > 0 && <View style={styles.divider} />}
@@ -25,7 +28,7 @@ export function RowGroup({ title, footnote, children }: Props): ReactNode {
         ))}
       </Panel>
       {footnote !== undefined && (
-        <AppText variant="caption" color="textSecondary" style={styles.footnote}>
+        <AppText variant="caption" color="textSecondary">
           {footnote}
         </AppText>
       )}
@@ -36,6 +39,6 @@ export function RowGroup({ title, footnote, children }: Props): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   group: { gap: 8 },
   panel: { padding: 0 },
+  field: { borderRadius: RADIUS.small },
   divider: { height: 1, marginHorizontal: 16, backgroundColor: colors.border },
-  footnote: { paddingHorizontal: 4 },
 }));

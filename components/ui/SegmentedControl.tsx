@@ -8,12 +8,15 @@ import { createThemedStyles } from '@/context/ThemeContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
+import { SectionLabel } from './SectionLabel';
 
 type Segment<Value> = { value: Value; label: string; isLocked?: boolean };
 
 type Props<Value> = {
   /** What a screen reader calls the group. */
   label: string;
+  /** Shows `label` above the control. */
+  isLabelVisible?: boolean;
   segments: Segment<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
@@ -21,38 +24,48 @@ type Props<Value> = {
 
 export function SegmentedControl<Value extends string | number>({
   label,
+  isLabelVisible,
   segments,
   value,
   onChange,
 }: Props<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
-      {segments.map((segment) => {
-        const isSelected = segment.value === value;
-        const color = isSelected ? 'onPrimary' : 'textSecondary';
-        return (
-          <PressableScale
-            key={segment.value}
-            role="radio"
-            aria-label={segment.isLocked ? `${segment.label}, Premium` : segment.label}
-            aria-checked={isSelected}
-            hitSlop={4}
-            onPress={() => onChange(segment.value)}
-            style={[styles.segment, isSelected && styles.selected]}
-          >
-            <AppText variant="callout" color={color} numberOfLines={1} maxFontSizeMultiplier={1.4}>
-              {segment.label}
-            </AppText>
-            {segment.isLocked && <Icon icon={Lock} color={color} size={13} />}
-          </PressableScale>
-        );
-      })}
+    <View style={styles.field}>
+      {isLabelVisible && <SectionLabel title={label} />}
+      <View role="radiogroup" aria-label={label} style={styles.track}>
+        {segments.map((segment) => {
+          const isSelected = segment.value === value;
+          const color = isSelected ? 'onPrimary' : 'textSecondary';
+          return (
+            <PressableScale
+              key={segment.value}
+              role="radio"
+              aria-label={segment.isLocked ? `${segment.label}, Premium` : segment.label}
+              aria-checked={isSelected}
+              hitSlop={4}
+              onPress={() => onChange(segment.value)}
+              style={[styles.segment, isSelected && styles.selected]}
+            >
+              <AppText
+                variant="callout"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.4}
+              >
+                {segment.label}
+              </AppText>
+              {segment.isLocked && <Icon icon={Lock} color={color} size={13} />}
+            </PressableScale>
+          );
+        })}
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  field: { gap: 8 },
   track: {
     flexDirection: 'row',
     padding: 3,

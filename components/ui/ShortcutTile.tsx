@@ -7,6 +7,7 @@ import { BUTTON_HEIGHT, RADIUS } from '@/constants/layout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Panel } from './Panel';
+import { usePageLayout } from './use-page-layout';
 
 type Props = {
   icon: LucideIcon;
@@ -16,10 +17,16 @@ type Props = {
 
 /** A link to another screen. Tiles in a row share its width. */
 export function ShortcutTile({ icon, label, onPress }: Props): ReactNode {
+  const { isNarrow } = usePageLayout();
   return (
     <Panel label={label} onPress={onPress} style={styles.tile}>
       <Icon icon={icon} color="textSecondary" size={18} />
-      <AppText variant="caption" weight="semibold" numberOfLines={2} style={styles.label}>
+      <AppText
+        variant={isNarrow ? 'footnote' : 'caption'}
+        weight="semibold"
+        numberOfLines={2}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Panel>

@@ -25,13 +25,13 @@ function ToastMessage({ message, isError, action }: ToastContent): ReactNode {
 
   return (
     <View style={[styles.toast, { width: contentWidth }]}>
-      {isError && <Icon icon={CircleAlert} color="onPrimary" />}
-      <AppText variant={variant} weight="medium" color="onPrimary" style={styles.message}>
+      {isError && <Icon icon={CircleAlert} color="onToast" />}
+      <AppText variant={variant} weight="medium" color="onToast" style={styles.message}>
         {message}
       </AppText>
       {action && (
         <PressableScale onPress={handleActionPress} style={styles.action}>
-          <AppText variant={variant} weight="bold" color="onPrimary" style={styles.actionLabel}>
+          <AppText variant={variant} weight="bold" color="onToast" style={styles.actionLabel}>
             {action.label}
           </AppText>
         </PressableScale>
@@ -86,7 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: 12,
     borderRadius: RADIUS.small,
-    backgroundColor: colors.primary,
+    backgroundColor: colors.toast,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
   message: { flex: 1, paddingVertical: 12 },

@@ -30,7 +30,7 @@ export function usePageLayout(): PageLayout {
     columnStyle: { paddingHorizontal: (width - contentWidth) / 2 },
     contentWidth,
     isNarrow,
-    topInset: safeArea.top + 12,
+    topInset: Math.max(safeArea.top + (isNarrow ? 4 : 12), 12),
     bottomInset: Math.max(safeArea.bottom + 4, 12),
   };
 }

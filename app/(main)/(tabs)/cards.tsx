@@ -29,7 +29,7 @@ export default function CardsRoute(): ReactNode {
     <Page
       variant="tab"
       title="Cards"
-      body={deckCount > 0 ? 'fixed' : 'scroll'}
+      body={deckCount > 0 ? 'list' : 'scroll'}
       actions={
         <>
           {deckCount > 0 && (

@@ -13,7 +13,6 @@ import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { Page } from '@/components/ui/Page';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { APP_VERSION } from '@/constants/app';
 import { useSubjects } from '@/hooks/subjects/use-subjects';
@@ -38,9 +37,10 @@ export default function MoreRoute(): ReactNode {
         <AchievementsRow />
         <ReminderRow />
       </RowGroup>
-      <SectionLabel title="Theme" />
+
       <SegmentedControl
         label="Theme"
+        isLabelVisible
         segments={COLOR_SCHEME_CHOICES}
         value={colorScheme}
         onChange={(value) => updateAppPreference({ colorScheme: value })}

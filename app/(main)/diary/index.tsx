@@ -21,7 +21,7 @@ export default function DiaryRoute(): ReactNode {
   return (
     <Page
       title="Diary"
-      body={diaryQuery.data && hasLetters(diaryQuery.data) ? 'fixed' : 'scroll'}
+      body={diaryQuery.data && hasLetters(diaryQuery.data) ? 'list' : 'scroll'}
       actions={<IconButton icon={Plus} label="New letter" onPress={openLetterForm} />}
     >
       <QueryContent query={diaryQuery}>

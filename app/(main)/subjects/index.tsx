@@ -27,7 +27,7 @@ export default function SubjectsRoute(): ReactNode {
           subjects.length === 0 ? (
             <EmptyState
               icon={BookOpen}
-              title="No subjects yet — create one"
+              title="No subjects yet — add one"
               message="Give each subject a colour and an icon, and see where your hours go."
             >
               <ActionButton label="New subject" icon={Plus} onPress={openSubjectForm} />
