@@ -21,9 +21,6 @@ import { openDeckRoute } from './navigation';
 
 type Props = { deck: DeckSummary; isOpen: boolean; onClose: () => void };
 
-// A larger deck stays in the list for a moment while it is deleted.
-const MAX_INSTANT_DELETION_COUNT = 10_000;
-
 export function DeckActionsSheet({ deck, isOpen, onClose }: Props): ReactNode {
   const { id, name, cardCount } = deck;
   const requestConfirmation = useConfirmation();
@@ -60,7 +57,6 @@ export function DeckActionsSheet({ deck, isOpen, onClose }: Props): ReactNode {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    if (cardCount > MAX_INSTANT_DELETION_COUNT) displayToast({ message: 'Deleting the deck…' });
     deleteMutation.mutate(id);
     goBack();
   }

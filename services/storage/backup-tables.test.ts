@@ -13,6 +13,7 @@ const OMITTED_TABLE_NAMES = [
 ];
 
 const OMITTED_COLUMN_NAMES = [
+  'decks.is_deleted', // A deleted deck is left out.
   'cards.position', // Follows from the order of the rows.
   'letters.notification_id', // Notifications are rebuilt.
 ];

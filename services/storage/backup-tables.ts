@@ -1,5 +1,5 @@
 import * as v from '@badrap/valita';
-import { getTableName } from 'drizzle-orm';
+import { getTableName, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { SUBJECT_ICON_NAMES } from '@/constants/subjects';
@@ -20,6 +20,7 @@ import { MAX_TITLE_LENGTH } from '@/lib/text/validate-text';
 import { MAX_PHASE_MIN } from '@/lib/timer/countdown';
 import { createEnumSchema, createRangeSchema, LOCAL_DATE_SCHEMA } from '@/lib/validation/schemas';
 
+import { IS_LIVE_CARD, IS_LIVE_DECK } from './queries/deleted-decks';
 import { achievements } from './schema/achievements';
 import { cards, decks, reviewLogs } from './schema/cards';
 import { exams } from './schema/exams';
@@ -33,6 +34,8 @@ export type BackupTable = {
   columnNames: string[];
   /** The columns that a restore computes from the others. */
   derivedColumnNames: string[];
+  /** Selects the rows that a backup holds, if not all. */
+  condition?: SQL;
   /** Validates a row of a backup and appends the values of the derived columns. */
   parseRow: (values: unknown) => unknown[];
 };
@@ -41,10 +44,15 @@ type Row<Columns extends Record<string, v.Type>> = {
   [Name in keyof Columns]: v.Infer<Columns[Name]>;
 };
 
+type TableOptions<Columns extends Record<string, v.Type>> = {
+  derivedColumns?: Record<string, (row: Row<Columns>) => unknown>;
+  condition?: SQL;
+};
+
 function defineBackupTable<Columns extends Record<string, v.Type>>(
   table: SQLiteTable,
   columns: Columns,
-  derivedColumns: Record<string, (row: Row<Columns>) => unknown> = {},
+  { derivedColumns = {}, condition }: TableOptions<Columns> = {},
 ): BackupTable {
   const columnNames = Object.keys(columns);
   const rowSchema = v.tuple(Object.values(columns) as [v.Type, ...v.Type[]]);
@@ -58,7 +66,7 @@ function defineBackupTable<Columns extends Record<string, v.Type>>(
   }
 
   const derivedColumnNames = Object.keys(derivedColumns);
-  return { name: getTableName(table), columnNames, derivedColumnNames, parseRow };
+  return { name: getTableName(table), columnNames, derivedColumnNames, condition, parseRow };
 }
 
 const OPTIONAL_ID_SCHEMA = ID_SCHEMA.nullable();
@@ -79,7 +87,7 @@ export const BACKUP_TABLES: BackupTable[] = [
       archived: FLAG_SCHEMA,
       created_at: TIMESTAMP_SCHEMA,
     },
-    { name_key: ({ name }) => createSubjectNameKey(name) },
+    { derivedColumns: { name_key: ({ name }) => createSubjectNameKey(name) } },
   ),
   defineBackupTable(sessions, {
     id: ID_SCHEMA,
@@ -92,12 +100,16 @@ export const BACKUP_TABLES: BackupTable[] = [
     local_date: LOCAL_DATE_SCHEMA,
     local_hour: createRangeSchema(0, 23),
   }),
-  defineBackupTable(decks, {
-    id: ID_SCHEMA,
-    name: TITLE_SCHEMA,
-    subject_id: OPTIONAL_ID_SCHEMA,
-    created_at: TIMESTAMP_SCHEMA,
-  }),
+  defineBackupTable(
+    decks,
+    {
+      id: ID_SCHEMA,
+      name: TITLE_SCHEMA,
+      subject_id: OPTIONAL_ID_SCHEMA,
+      created_at: TIMESTAMP_SCHEMA,
+    },
+    { condition: IS_LIVE_DECK },
+  ),
   defineBackupTable(
     cards,
     {
@@ -112,7 +124,10 @@ export const BACKUP_TABLES: BackupTable[] = [
       due_at: TIMESTAMP_SCHEMA,
       created_at: TIMESTAMP_SCHEMA,
     },
-    { search_text: ({ front, back }) => createCardSearchText(front, back) },
+    {
+      derivedColumns: { search_text: ({ front, back }) => createCardSearchText(front, back) },
+      condition: IS_LIVE_CARD,
+    },
   ),
   defineBackupTable(reviewLogs, {
     id: ID_SCHEMA,

@@ -9,16 +9,11 @@ import {
   insertCardRow,
   updateCardFields,
 } from '@/services/storage/queries/cards';
-import { hasDeck } from '@/services/storage/queries/decks';
 import { insertNewCards } from '@/services/storage/queries/insert-cards';
 import type { Card } from '@/services/storage/schema/cards';
 import type { Services } from '@/services/types';
 
-async function assertDeckExists(connection: Connection, deckId: string): Promise<void> {
-  if (!(await hasDeck(connection, deckId))) {
-    throw new RuleError(`Deck ${deckId} does not exist`, 'That deck has been deleted.');
-  }
-}
+import { assertDeckExists } from './decks';
 
 async function getCard(connection: Connection, cardId: string): Promise<Card> {
   const card = await findCard(connection, cardId);

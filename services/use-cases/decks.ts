@@ -1,16 +1,26 @@
+import { yieldToEventLoop } from '@/lib/async/yield-to-event-loop';
 import { type DeckFields, validateDeckName } from '@/lib/cards/deck';
-import { assertValid } from '@/lib/errors';
+import { assertValid, RuleError } from '@/lib/errors';
 import { canAddDeck, PremiumRequiredError } from '@/lib/premium/limits';
 import { cleanText } from '@/lib/text/validate-text';
 import type { Connection } from '@/services/interfaces/database';
+import { countDecks, hasDeck, insertDeck, updateDeck } from '@/services/storage/queries/decks';
 import {
-  countDecks,
-  deleteDeckRow,
-  insertDeck,
-  updateDeck,
-} from '@/services/storage/queries/decks';
+  findDeletedDeckId,
+  markDeckDeleted,
+  purgeDeletedDeckBatch,
+} from '@/services/storage/queries/deleted-decks';
 import { readIsPremium } from '@/services/storage/queries/entitlement';
 import type { Services } from '@/services/types';
+
+/** Small enough that a query behind a batch in the queue waits less than a frame. */
+export const PURGE_BATCH_SIZE = 100;
+
+export async function assertDeckExists(connection: Connection, deckId: string): Promise<void> {
+  if (!(await hasDeck(connection, deckId))) {
+    throw new RuleError(`Deck ${deckId} does not exist`, 'That deck has been deleted.');
+  }
+}
 
 function parseDeckFields({ name, subjectId }: DeckFields): DeckFields {
   assertValid('name', validateDeckName(name));
@@ -37,11 +47,29 @@ export function saveDeck(
 ): Promise<string> {
   return services.database.write(async (connection) => {
     if (id === undefined) return createDeck(connection, services, fields);
+    await assertDeckExists(connection, id);
     await updateDeck(connection, id, parseDeckFields(fields));
     return id;
   });
 }
 
-export function deleteDeck({ database }: Services, deckId: string): Promise<void> {
-  return database.write((connection) => deleteDeckRow(connection, deckId));
+/**
+ * Removes the rows of deleted decks in batches, between other queries. It does not reject: the
+ * rows stay hidden, and the next launch continues.
+ */
+export async function purgeDeletedDecks({ database }: Services): Promise<void> {
+  try {
+    while ((await database.read(findDeletedDeckId)) !== null) {
+      await yieldToEventLoop();
+      await database.write((connection) => purgeDeletedDeckBatch(connection, PURGE_BATCH_SIZE));
+    }
+  } catch (error) {
+    console.error(error);
+  }
+}
+
+/** Hides the deck and its cards at once, whatever their number, and starts the purge. */
+export async function deleteDeck(services: Services, deckId: string): Promise<void> {
+  await services.database.write((connection) => markDeckDeleted(connection, deckId));
+  void purgeDeletedDecks(services);
 }

@@ -6,7 +6,7 @@ import type { Connection } from '@/services/interfaces/database';
 import { insertNewCards } from '@/services/storage/queries/insert-cards';
 import type { Services } from '@/services/types';
 
-import { createDeck } from './decks';
+import { assertDeckExists, createDeck } from './decks';
 
 export type ImportRequest = {
   /** The cards of an `ImportPreview`. */
@@ -25,6 +25,7 @@ async function insertImport(
   { cards, deck, pace, signal, onProgress }: ImportRequest & TaskControls,
 ): Promise<string> {
   const deckId = typeof deck === 'string' ? deck : await createDeck(connection, services, deck);
+  await assertDeckExists(connection, deckId);
   const createdAt = services.clock.now();
   const dueTimes = spreadDueDates(cards.length, pace, createdAt);
   // Ids that sort in file order fill the id index page by page, which keeps the time linear.

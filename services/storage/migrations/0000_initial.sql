@@ -32,6 +32,7 @@ CREATE TABLE `decks` (
 	`name` text NOT NULL,
 	`subject_id` text,
 	`created_at` integer NOT NULL,
+	`is_deleted` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`subject_id`) REFERENCES `subjects`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint

@@ -1,4 +1,4 @@
-import { asc, eq, sql } from 'drizzle-orm';
+import { and, asc, eq, sql } from 'drizzle-orm';
 
 import type { RowCounts } from '@/lib/backup/backup-format';
 import type { CsvSession } from '@/lib/backup/format-sessions-csv';
@@ -14,8 +14,8 @@ const PAGE_SIZE = 500;
 
 export async function countBackupRows(connection: Connection): Promise<RowCounts> {
   const rowCounts: RowCounts = { wallpapers: await connection.$count(wallpapers) };
-  for (const { name } of BACKUP_TABLES) {
-    rowCounts[name] = await connection.$count(sql`${sql.identifier(name)}`);
+  for (const { name, condition } of BACKUP_TABLES) {
+    rowCounts[name] = await connection.$count(sql`${sql.identifier(name)}`, condition);
   }
   return rowCounts;
 }
@@ -23,14 +23,14 @@ export async function countBackupRows(connection: Connection): Promise<RowCounts
 /** Passes the table's rows to `onPage` in insertion order, as values of `columnNames`. */
 export async function streamBackupRows(
   connection: Connection,
-  { name, columnNames }: BackupTable,
+  { name, columnNames, condition }: BackupTable,
   onPage: (rows: SqlValue[][]) => Promise<void>,
 ): Promise<void> {
   const selection = sql.raw(`select rowid, ${columnNames.join(', ')} from ${name}`);
   let lastRowId: SqlValue | undefined = 0;
   for (;;) {
     const rows: SqlValue[][] = await connection.values(
-      sql`${selection} where rowid > ${lastRowId} order by rowid limit ${PAGE_SIZE}`,
+      sql`${selection} where ${and(sql`rowid > ${lastRowId}`, condition)} order by rowid limit ${PAGE_SIZE}`,
     );
     if (rows.length === 0) return;
     lastRowId = rows.at(-1)?.[0];

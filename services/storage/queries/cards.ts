@@ -6,6 +6,8 @@ import { createCardSearchText, foldSearchText, parseSearchTerms } from '@/lib/ca
 import type { Connection } from '@/services/interfaces/database';
 import { type Card, cards, type ReviewLog, reviewLogs } from '@/services/storage/schema/cards';
 
+import { IS_LIVE_CARD } from './deleted-decks';
+
 export type CardFields = CardSides & { deckId: string };
 export type CardListItem = CardFields & Pick<Card, 'id' | 'position' | 'stage' | 'dueAt'>;
 export type CardFilter = { deckId?: string; query?: string };
@@ -13,7 +15,6 @@ export type CardFilter = { deckId?: string; query?: string };
 const PAGE_SIZE = 50;
 // A row shows two lines of each side at most.
 const PREVIEW_LENGTH = 160;
-// 5 parameters a row, within SQLite's limit of 32,766 a statement.
 const GLOB_WILDCARD_PATTERN = /[*?[]/g;
 
 /** GLOB scans a third faster than `instr`. A wildcard in brackets matches only itself. */
@@ -43,6 +44,7 @@ export async function readCardPage(
         deckId === undefined ? undefined : eq(cards.deckId, deckId),
         cursor === null ? undefined : lt(cards.position, cursor),
         ...parseSearchTerms(query).map(matchSearchTerm),
+        IS_LIVE_CARD,
       ),
     )
     .orderBy(desc(cards.position))
@@ -51,7 +53,10 @@ export async function readCardPage(
 }
 
 export async function findCard(connection: Connection, cardId: string): Promise<Card | null> {
-  const [card] = await connection.select().from(cards).where(eq(cards.id, cardId));
+  const [card] = await connection
+    .select()
+    .from(cards)
+    .where(and(eq(cards.id, cardId), IS_LIVE_CARD));
   return card ?? null;
 }
 

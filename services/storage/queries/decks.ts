@@ -4,8 +4,10 @@ import { CARD_STAGES, type CardScope, type CardStage } from '@/lib/cards/card';
 import { ALL_DECKS_LABEL, type DeckFields } from '@/lib/cards/deck';
 import type { SubjectFields } from '@/lib/subjects/subject';
 import type { Connection } from '@/services/interfaces/database';
-import { cards, type Deck, decks } from '@/services/storage/schema/cards';
+import { cards, decks } from '@/services/storage/schema/cards';
 import { subjects } from '@/services/storage/schema/subjects';
+
+import { IS_LIVE_DECK } from './deleted-decks';
 
 export type DeckWithSubject = DeckFields & { id: string; subject: SubjectFields | null };
 
@@ -23,6 +25,14 @@ const DECK_COLUMNS = {
   subjectId: decks.subjectId,
   subject: { name: subjects.name, color: subjects.color, icon: subjects.icon },
 };
+
+export function matchDecks({ deckId, subjectId }: CardScope): SQL | undefined {
+  return and(
+    IS_LIVE_DECK,
+    deckId === undefined ? undefined : eq(decks.id, deckId),
+    subjectId === undefined ? undefined : eq(decks.subjectId, subjectId),
+  );
+}
 
 /**
  * Matches the cards of the `decks` row in the enclosing query. Listing the stages lets SQLite
@@ -63,6 +73,7 @@ export function listDecks(connection: Connection): Promise<DeckWithSubject[]> {
     .select(DECK_COLUMNS)
     .from(decks)
     .leftJoin(subjects, eq(subjects.id, decks.subjectId))
+    .where(IS_LIVE_DECK)
     .orderBy(asc(decks.createdAt));
 }
 
@@ -83,7 +94,7 @@ export async function listDeckSummaries(
     })
     .from(decks)
     .leftJoin(subjects, eq(subjects.id, decks.subjectId))
-    .where(deckId === undefined ? undefined : eq(decks.id, deckId))
+    .where(matchDecks({ deckId }))
     .orderBy(asc(decks.createdAt));
   return rows.map(({ due, later, ...deck }) => ({
     ...deck,
@@ -94,11 +105,11 @@ export async function listDeckSummaries(
 }
 
 export function countDecks(connection: Connection): Promise<number> {
-  return connection.$count(decks);
+  return connection.$count(decks, IS_LIVE_DECK);
 }
 
 export async function hasDeck(connection: Connection, deckId: string): Promise<boolean> {
-  return (await connection.$count(decks, eq(decks.id, deckId))) > 0;
+  return (await connection.$count(decks, matchDecks({ deckId }))) > 0;
 }
 
 /** The name of the scope's deck or subject, or null when it does not exist. */
@@ -108,12 +119,16 @@ export async function findScopeName(
 ): Promise<string | null> {
   const id = deckId ?? subjectId;
   if (id === undefined) return ALL_DECKS_LABEL;
-  const table = deckId === undefined ? subjects : decks;
-  const [row] = await connection.select({ name: table.name }).from(table).where(eq(table.id, id));
+  const [row] = await (deckId === undefined
+    ? connection.select({ name: subjects.name }).from(subjects).where(eq(subjects.id, id))
+    : connection.select({ name: decks.name }).from(decks).where(matchDecks({ deckId })));
   return row?.name ?? null;
 }
 
-export async function insertDeck(connection: Connection, deck: Deck): Promise<void> {
+export async function insertDeck(
+  connection: Connection,
+  deck: typeof decks.$inferInsert,
+): Promise<void> {
   await connection.insert(decks).values(deck);
 }
 
@@ -123,9 +138,4 @@ export async function updateDeck(
   fields: DeckFields,
 ): Promise<void> {
   await connection.update(decks).set(fields).where(eq(decks.id, deckId));
-}
-
-/** A foreign key deletes its cards. */
-export async function deleteDeckRow(connection: Connection, deckId: string): Promise<void> {
-  await connection.delete(decks).where(eq(decks.id, deckId));
 }

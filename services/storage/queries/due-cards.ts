@@ -1,4 +1,16 @@
-import { and, between, eq, gt, inArray, lte, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  between,
+  eq,
+  gt,
+  inArray,
+  lte,
+  not,
+  notInArray,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import type { CardScope, CardStage } from '@/lib/cards/card';
 import type { EarlyReview, QueuedCard } from '@/lib/cards/review-session';
@@ -7,7 +19,8 @@ import type { Connection } from '@/services/interfaces/database';
 import { cards, decks } from '@/services/storage/schema/cards';
 import { subjects } from '@/services/storage/schema/subjects';
 
-import { selectCardCount, selectFirstDueAt } from './decks';
+import { matchDecks, selectCardCount, selectFirstDueAt } from './decks';
+import { findDeletedDeckId, IS_LIVE_DECK } from './deleted-decks';
 
 // A scoped query starts from `decks` and seeks `cards_by_due`. The forecast seeks `cards_by_time`.
 
@@ -15,13 +28,6 @@ type CardQueue = { scope: CardScope; earlyReview?: EarlyReview | null };
 export type ForecastDay = { date: LocalDate; cardCount: number };
 
 const FORECAST_DAY_COUNT = 7;
-
-function matchScope({ deckId, subjectId }: CardScope): SQL | undefined {
-  return and(
-    deckId === undefined ? undefined : eq(decks.id, deckId),
-    subjectId === undefined ? undefined : eq(decks.subjectId, subjectId),
-  );
-}
 
 function matchQueued({ earlyReview }: CardQueue, now: number): SQL | undefined {
   const isDue = lte(cards.dueAt, now);
@@ -38,13 +44,13 @@ function matchDueBetween(startTime: number, endTime: number): SQL {
 
 async function countCards(
   connection: Connection,
-  scope: CardScope,
-  condition: SQL | undefined,
+  deckCondition: SQL | undefined,
+  cardCondition: SQL | undefined,
 ): Promise<number> {
   const [row] = await connection
-    .select({ cardCount: sql<number>`total(${selectCardCount(condition)})` })
+    .select({ cardCount: sql<number>`total(${selectCardCount(cardCondition)})` })
     .from(decks)
-    .where(matchScope(scope));
+    .where(deckCondition);
   return row?.cardCount ?? 0;
 }
 
@@ -53,7 +59,7 @@ export function countQueuedCards(
   queue: CardQueue,
   now: number,
 ): Promise<number> {
-  return countCards(connection, queue.scope, matchQueued(queue, now));
+  return countCards(connection, matchDecks(queue.scope), matchQueued(queue, now));
 }
 
 /** Counts the cards that fall due from `startTime` up to, but excluding, `endTime`. */
@@ -63,7 +69,7 @@ export function countCardsDueBetween(
   startTime: number,
   endTime: number,
 ): Promise<number> {
-  return countCards(connection, scope, matchDueBetween(startTime, endTime));
+  return countCards(connection, matchDecks(scope), matchDueBetween(startTime, endTime));
 }
 
 /** The earliest `dueAt` after `now`. */
@@ -75,7 +81,7 @@ export async function findNextDueAt(
   const [row] = await connection
     .select({ nextDueAt: sql<number | null>`min(${selectFirstDueAt(gt(cards.dueAt, now))})` })
     .from(decks)
-    .where(matchScope(scope));
+    .where(matchDecks(scope));
   return row?.nextDueAt ?? null;
 }
 
@@ -113,7 +119,7 @@ export function findQueuedCard(
 ): Promise<QueuedCard | null> {
   return findCardWithDeck(
     connection,
-    and(eq(cards.id, cardId), matchScope(queue.scope), matchQueued(queue, now)),
+    and(eq(cards.id, cardId), matchDecks(queue.scope), matchQueued(queue, now)),
   );
 }
 
@@ -129,7 +135,7 @@ export async function findNextCard(
     const firstDeckId = connection
       .select({ id: decks.id })
       .from(decks)
-      .where(matchScope(queue.scope))
+      .where(matchDecks(queue.scope))
       .orderBy(sql`${selectFirstDueAt(isQueued, stages)} nulls last`, decks.createdAt)
       .limit(1);
     const firstPosition = connection
@@ -146,12 +152,18 @@ export async function findNextCard(
 /** The cards due on each of the next seven calendar days. Today includes overdue cards. */
 export async function readForecast(connection: Connection, now: number): Promise<ForecastDay[]> {
   const today = toLocalDate(now);
+  const hasDeletedDeck = (await findDeletedDeckId(connection)) !== null;
   const forecast: ForecastDay[] = [];
   for (let dayIndex = 0; dayIndex < FORECAST_DAY_COUNT; dayIndex += 1) {
     const date = addCalendarDays(today, dayIndex);
     const startTime = dayIndex === 0 ? Number.MIN_SAFE_INTEGER : toTimestamp(date);
     const isDueOnDate = matchDueBetween(startTime, toTimestamp(addCalendarDays(date, 1)));
-    forecast.push({ date, cardCount: await connection.$count(cards, isDueOnDate) });
+    // `cards_by_time` holds no deck id, so subtracting is faster than testing each card.
+    const storedCount = await connection.$count(cards, isDueOnDate);
+    const deletedCount = hasDeletedDeck
+      ? await countCards(connection, not(IS_LIVE_DECK), isDueOnDate)
+      : 0;
+    forecast.push({ date, cardCount: storedCount - deletedCount });
   }
   return forecast;
 }

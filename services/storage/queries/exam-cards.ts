@@ -5,7 +5,7 @@ import type { Connection } from '@/services/interfaces/database';
 import { type Card, cards, decks } from '@/services/storage/schema/cards';
 import type { Exam } from '@/services/storage/schema/exams';
 
-import { matchDeckCards, selectCardCount, selectFirstDueAt } from './decks';
+import { matchDeckCards, matchDecks, selectCardCount, selectFirstDueAt } from './decks';
 
 /** A position in the weakest-first order: most lapses, then lowest ease, then shortest interval. */
 export type WeaknessCursor = Pick<Card, 'lapses' | 'ease' | 'intervalDays' | 'position'>;
@@ -29,8 +29,8 @@ type LateCardFilter = { exam: Exam; now: number; cursor?: WeaknessCursor };
 
 const { lapses, ease, intervalDays, position } = cards;
 
-function matchSubjectDecks({ subjectId }: Exam): SQL {
-  return subjectId === null ? sql`false` : eq(decks.subjectId, subjectId);
+function matchSubjectDecks({ subjectId }: Exam): SQL | undefined {
+  return subjectId === null ? sql`false` : matchDecks({ subjectId });
 }
 
 function matchLateDueAt(exam: Exam, now: number): SQL {

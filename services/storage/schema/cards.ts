@@ -11,6 +11,8 @@ export const decks = sqliteTable('decks', {
   name: text('name').notNull(),
   subjectId: text('subject_id').references(() => subjects.id, { onDelete: 'set null' }),
   createdAt: integer('created_at').notNull(),
+  /** Hides the deck and its cards until `purgeDeletedDecks` has removed them. */
+  isDeleted: integer('is_deleted', { mode: 'boolean' }).notNull().default(false),
 });
 
 export const cards = sqliteTable(
@@ -62,6 +64,5 @@ export const reviewLogs = sqliteTable(
   (table) => [index('review_logs_by_time').on(table.reviewedAt, table.grade)],
 );
 
-export type Deck = typeof decks.$inferSelect;
 export type Card = typeof cards.$inferSelect;
 export type ReviewLog = typeof reviewLogs.$inferSelect;
