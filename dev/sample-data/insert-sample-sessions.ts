@@ -26,7 +26,8 @@ export async function insertSampleSessions(connection: Connection, now: number):
 
   function createSession(dayOffset: number, localHour: number): Session {
     const localDate = addCalendarDays(toLocalDate(now), dayOffset);
-    const startedAt = toTimestamp(localDate, localHour, Math.floor(getRandom() * 15));
+    const localMinute = Math.floor(getRandom() * 15);
+    const startedAt = toTimestamp(localDate, localHour, localMinute);
     return {
       id: `session-${localDate}-${localHour}`,
       subjectId: chooseSubjectId(dayOffset),
@@ -37,6 +38,7 @@ export async function insertSampleSessions(connection: Connection, now: number):
       kind: 'work',
       localDate,
       localHour,
+      localMinute,
     };
   }
 

@@ -7,6 +7,7 @@ export type CsvSession = {
   subjectName: string | null;
   localDate: LocalDate;
   localHour: number;
+  localMinute: number;
   startedAt: number;
   endedAt: number;
   actualMin: number;
@@ -19,9 +20,8 @@ const BYTE_ORDER_MARK = '\uFEFF';
 
 export const SESSIONS_CSV_HEADER = `${BYTE_ORDER_MARK}Subject,Date,Start time,Minutes,Planned minutes,Started (UTC),Ended (UTC)${NEWLINE}`;
 
-function formatStartTime({ localHour, startedAt }: CsvSession): string {
-  const parts = [localHour, new Date(startedAt).getMinutes()];
-  return parts.map((part) => String(part).padStart(2, '0')).join(':');
+function formatStartTime({ localHour, localMinute }: CsvSession): string {
+  return [localHour, localMinute].map((part) => String(part).padStart(2, '0')).join(':');
 }
 
 function formatUtcTime(timestamp: number): string {

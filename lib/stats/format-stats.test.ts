@@ -41,10 +41,9 @@ test.each([
 });
 
 test('a session keeps the start time of the place where it was recorded', () => {
-  const startedAt = Date.parse('2027-02-01T08:15+09:00');
-  setTimeZone('America/Los_Angeles');
+  setTimeZone('Asia/Kolkata');
 
-  expect(formatSessionStart({ startedAt, localDate: '2027-02-01', localHour: 8 }, true)).toBe(
+  expect(formatSessionStart({ localDate: '2027-02-01', localHour: 8, localMinute: 15 }, true)).toBe(
     '08:15',
   );
 });

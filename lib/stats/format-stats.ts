@@ -48,14 +48,13 @@ export function describeBar(title: string | undefined, { minutes, sessionCount }
   return [title, formatMinutes(minutes), formatCount(sessionCount, 'session')].join(', ');
 }
 
-/** Uses the stored hour, so the time stays the one on the clock where the session took place. */
+/** Uses the stored time, so it stays the one on the clock where the session took place. */
 export function formatSessionStart(
-  session: { startedAt: number; localDate: LocalDate; localHour: number },
+  session: { localDate: LocalDate; localHour: number; localMinute: number },
   uses24HourClock: boolean,
 ): string {
-  const minute = new Date(session.startedAt).getMinutes();
   return formatTimeOfDay(
-    toTimestamp(session.localDate, session.localHour, minute),
+    toTimestamp(session.localDate, session.localHour, session.localMinute),
     uses24HourClock,
   );
 }

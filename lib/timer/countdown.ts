@@ -4,7 +4,12 @@ import { MINUTE_MS } from '@/lib/time/units';
 export const EXTENSION_MIN = 5;
 export const MAX_PHASE_MIN = 120;
 
-type CountdownStart = { startedAt: number; localDate: LocalDate; localHour: number };
+type CountdownStart = {
+  startedAt: number;
+  localDate: LocalDate;
+  localHour: number;
+  localMinute: number;
+};
 
 /** A phase that has started. The passing of time changes none of these fields. */
 export type Countdown = CountdownStart & {
@@ -17,12 +22,13 @@ export type Countdown = CountdownStart & {
   remainingMs: number;
 };
 
-// The local date and hour are fixed at the start, because the time zone can change before the end.
+// The local date and time are fixed at the start, because the time zone can change before the end.
 function createStart(startedAt: number): CountdownStart {
   return {
     startedAt,
     localDate: toLocalDate(startedAt),
     localHour: new Date(startedAt).getHours(),
+    localMinute: new Date(startedAt).getMinutes(),
   };
 }
 

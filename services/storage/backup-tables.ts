@@ -99,6 +99,7 @@ export const BACKUP_TABLES: BackupTable[] = [
     kind: createEnumSchema(sessions.kind.enumValues),
     local_date: LOCAL_DATE_SCHEMA,
     local_hour: createRangeSchema(0, 23),
+    local_minute: createRangeSchema(0, 59),
   }),
   defineBackupTable(
     decks,

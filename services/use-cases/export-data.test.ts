@@ -123,10 +123,10 @@ test('the CSV lists sessions oldest first, with local dates', async () => {
   ]);
 });
 
-test('the CSV keeps the date and hour of a session after travel', async () => {
+test('the CSV keeps the date and time of a session after travel', async () => {
   const services = await createTestServices();
-  await insertSession(services, '2027-01-31T00:10');
-  services.sqlite.run(`update sessions set local_date = '2027-01-30', local_hour = 15`);
+  await insertSession(services, '2027-01-30T15:10');
+  setTimeZone('Asia/Kathmandu');
 
   const [, line] = await exportCsvLines(services);
 

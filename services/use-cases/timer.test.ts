@@ -30,6 +30,7 @@ describe('completion', () => {
         actualMin: 25,
         localDate: '2027-02-01',
         localHour: 10,
+        localMinute: 0,
       },
     ]);
   });

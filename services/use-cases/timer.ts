@@ -24,7 +24,7 @@ export async function updateTimer(
     const { timer, workPhaseEnds } = completePhases(storedTimer, settings, now);
 
     for (const { countdown, endedAt } of workPhaseEnds) {
-      const { startedAt, localDate, localHour, plannedMin, actualMin } = countdown;
+      const { startedAt, localDate, localHour, localMinute, plannedMin, actualMin } = countdown;
       await connection.insert(sessions).values({
         id: services.createId(),
         subjectId: timer.subjectId,
@@ -34,6 +34,7 @@ export async function updateTimer(
         actualMin,
         localDate,
         localHour,
+        localMinute,
       });
       await awardAchievements(connection, 'session', endedAt);
     }

@@ -37,6 +37,7 @@ export async function insertSession(
       actualMin: minutes,
       localDate: toLocalDate(start.getTime()),
       localHour: start.getHours(),
+      localMinute: start.getMinutes(),
     }),
   );
   return id;

@@ -88,6 +88,7 @@ CREATE TABLE `sessions` (
 	`kind` text DEFAULT 'work' NOT NULL,
 	`local_date` text NOT NULL,
 	`local_hour` integer NOT NULL,
+	`local_minute` integer NOT NULL,
 	FOREIGN KEY (`subject_id`) REFERENCES `subjects`(`id`) ON UPDATE no action ON DELETE restrict
 );
 --> statement-breakpoint
@@ -114,6 +115,7 @@ CREATE TABLE `timer_state` (
 	`started_at` integer,
 	`local_date` text,
 	`local_hour` integer,
+	`local_minute` integer,
 	`planned_min` integer,
 	`actual_min` integer,
 	`resumed_at` integer,

@@ -1,4 +1,4 @@
-import { and, asc, eq, sql } from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { RowCounts } from '@/lib/backup/backup-format';
 import type { CsvSession } from '@/lib/backup/format-sessions-csv';
@@ -90,13 +90,12 @@ export async function streamCsvSessions(
   connection: Connection,
   onPage: (page: CsvSession[]) => Promise<void>,
 ): Promise<void> {
-  const { id, localDate, localHour, startedAt, endedAt, actualMin, plannedMin } = sessions;
+  const { id, localDate, localHour, startedAt } = sessions;
   const sortKey = sql`${localDate}, ${localHour}, ${startedAt}, ${id}`;
-  const columns = { id, localDate, localHour, startedAt, endedAt, actualMin, plannedMin };
   let last: (CsvSession & { id: string }) | undefined;
   do {
     const page = await connection
-      .select({ ...columns, subjectName: subjects.name })
+      .select({ ...getTableColumns(sessions), subjectName: subjects.name })
       .from(sessions)
       .leftJoin(subjects, eq(subjects.id, sessions.subjectId))
       .where(

@@ -14,9 +14,10 @@ export const sessions = sqliteTable(
     kind: text('kind', { enum: ['work'] })
       .notNull()
       .default('work'),
-    /** The date and hour on the device at `startedAt`, so that travel never rewrites history. */
+    /** The date and time on the device at `startedAt`, so that travel never rewrites history. */
     localDate: text('local_date').notNull(),
     localHour: integer('local_hour').notNull(),
+    localMinute: integer('local_minute').notNull(),
   },
   // Both indexes cover their aggregate queries, which then never read the table.
   (table) => [

@@ -16,6 +16,7 @@ export const timerState = sqliteTable('timer_state', {
   startedAt: integer('started_at'),
   localDate: text('local_date'),
   localHour: integer('local_hour'),
+  localMinute: integer('local_minute'),
   plannedMin: integer('planned_min'),
   actualMin: integer('actual_min'),
   resumedAt: integer('resumed_at'),
