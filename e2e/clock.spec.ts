@@ -46,3 +46,15 @@ test('dragging the options down closes them', async ({ page }) => {
 
   await expect(page.getByRole('radiogroup', { name: 'Theme' })).toBeHidden();
 });
+
+test('the options close when they are dragged completely out of view', async ({ page }) => {
+  await openEmptyApp(page, '/clock');
+  await pressControl(page, 'Clock options');
+
+  await page.getByRole('heading', { name: 'Theme' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 1200, { steps: 15 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('radiogroup', { name: 'Theme' })).toBeHidden();
+});

@@ -6,6 +6,7 @@ import Animated, { FadeOut } from 'react-native-reanimated';
 
 import { useAndroidBack } from '@/components/ui/use-android-back';
 import { usePageLayout } from '@/components/ui/use-page-layout';
+import { useSheetGestureHandlers } from '@/components/ui/use-sheet-gesture-handlers';
 import { RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { Rect } from '@/lib/clock/clock-layout';
@@ -38,6 +39,7 @@ export function ClockSheet({ rect, onClose, children }: Props): ReactNode {
         enableDynamicSizing={false}
         enableOverDrag={false}
         enablePanDownToClose
+        gestureEventsHandlersHook={useSheetGestureHandlers}
         snapPoints={SNAP_POINTS}
         onClose={onClose}
         style={styles.sheet}

@@ -18,6 +18,7 @@ import { IconButton } from './IconButton';
 import { OpenSheetCountContext } from './SheetProvider';
 import { useAndroidBack } from './use-android-back';
 import { usePageLayout } from './use-page-layout';
+import { useSheetGestureHandlers } from './use-sheet-gesture-handlers';
 
 type Props = { title: string; isOpen: boolean; onClose: () => void; children: ReactNode };
 
@@ -59,6 +60,7 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'isOpen'>): ReactNo
         accessibilityRole="none"
         accessibilityLabel={null}
         enablePanDownToClose
+        gestureEventsHandlersHook={useSheetGestureHandlers}
         maxDynamicContentSize={height - topInset - 24}
         backdropComponent={SheetBackdrop}
         backgroundComponent={SheetBackground}
