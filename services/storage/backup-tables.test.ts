@@ -3,7 +3,7 @@ import { createTestServices } from '@/tests/support/create-test-services';
 
 import { BACKUP_TABLES } from './backup-tables';
 
-// A new table belongs in `BACKUP_TABLES`, or here and in `deleteAllRows`.
+// A new table belongs in `BACKUP_TABLES`, or here and in `resetAllTables`.
 const OMITTED_TABLE_NAMES = [
   'entitlement', // Only the store grants Premium.
   'pending_steps', // Describes work on this phone.

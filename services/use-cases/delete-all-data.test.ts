@@ -46,6 +46,17 @@ test('deletion leaves the state of a new install, with no text in the file', asy
   expect(await readRemainingState(services)).toEqual(await readNewInstallState());
 });
 
+test('deletion keeps the schema of a new install', async () => {
+  const statement = 'select name, sql from sqlite_master order by name';
+  const services = await createUsedServices();
+
+  await deleteAllData(services);
+
+  expect(selectValues(services, statement)).toEqual(
+    selectValues(await createTestServices(), statement),
+  );
+});
+
 test('deletion truncates the WAL after it vacuums', async () => {
   const services = await createUsedServices();
   const runStatement = jest.spyOn(services.sql, 'run');
@@ -89,7 +100,7 @@ test('deletion that is killed after its first commit finishes at the next launch
 test('deletion that fails before any row is gone deletes nothing later', async () => {
   const services = await createUsedServices();
   const earlierState = await readStoredState(services);
-  failNextStatement(services, /^delete from "cards"/);
+  failNextStatement(services, /^drop table "cards"/);
 
   await expect(deleteAllData(services)).rejects.toThrow();
   await launchApp(services);

@@ -22,8 +22,8 @@ async function recordPendingDeletion(connection: Connection): Promise<void> {
 /** If no row was deleted the user keeps studying, so a later launch must not delete anything. */
 async function cancelUnstartedDeletion(connection: Connection): Promise<void> {
   const steps = await listPendingSteps(connection);
-  if (steps.some(({ name }) => name === 'deleteRows')) {
-    await deletePendingSteps(connection, ['deleteRows', 'clearPreferences']);
+  if (steps.some(({ name }) => name === 'resetTables')) {
+    await deletePendingSteps(connection, ['resetTables', 'clearPreferences']);
   }
 }
 

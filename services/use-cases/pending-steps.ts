@@ -1,10 +1,10 @@
 import type { PreferenceKey, Preferences } from '@/lib/preferences/preference-schemas';
-import { compactDatabase, deleteAllRows } from '@/services/storage/queries/backup';
 import {
   deletePendingSteps,
   listPendingSteps,
   type PendingStep,
 } from '@/services/storage/queries/pending-steps';
+import { compactDatabase, resetAllTables } from '@/services/storage/queries/reset-tables';
 import { listWallpaperRows } from '@/services/storage/queries/wallpapers';
 import type { PendingStepName } from '@/services/storage/schema/pending-steps';
 import type { Services } from '@/services/types';
@@ -33,10 +33,10 @@ const STEP_ACTIONS: Record<
   (services: Services, payload: string | null) => Promise<void>
 > = {
   // The step goes in the same transaction, so it can never delete rows that were added later.
-  deleteRows: ({ database }) =>
+  resetTables: ({ database }) =>
     database.write(async (connection) => {
-      await deleteAllRows(connection);
-      await deletePendingSteps(connection, ['deleteRows']);
+      await resetAllTables(connection);
+      await deletePendingSteps(connection, ['resetTables']);
     }),
   clearPreferences: ({ preferences }) => preferences.clear(),
   revertPreferences: (services, payload) => writePreferences(services, JSON.parse(payload ?? '{}')),
@@ -51,7 +51,7 @@ const STEP_ACTIONS: Record<
 
 /** These change what the user sees. The other steps are cleanup, which is harmless at any time. */
 const REQUIRED_STEP_NAMES: PendingStepName[] = [
-  'deleteRows',
+  'resetTables',
   'clearPreferences',
   'revertPreferences',
 ];

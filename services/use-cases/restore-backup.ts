@@ -7,12 +7,9 @@ import { assertIntact, BackupError, decodeEntry } from '@/lib/backup/backup-erro
 import { readEntryBytes, streamEntryJsonLines } from '@/lib/backup/read-zip-entry';
 import { INITIAL_TIMER_STATE } from '@/lib/timer/timer-state';
 import type { Connection } from '@/services/interfaces/database';
-import {
-  deleteStudyRows,
-  insertBackupRows,
-  isConstraintError,
-} from '@/services/storage/queries/backup';
+import { insertBackupRows, isConstraintError } from '@/services/storage/queries/backup';
 import { deletePendingSteps, insertPendingSteps } from '@/services/storage/queries/pending-steps';
+import { replaceStudyTables } from '@/services/storage/queries/reset-tables';
 import { writeTimer } from '@/services/storage/queries/timer';
 import { insertWallpaperRow } from '@/services/storage/queries/wallpapers';
 import type { Services } from '@/services/types';
@@ -85,8 +82,9 @@ export async function restoreBackup(
 
   try {
     await database.write(async (connection) => {
-      await deleteStudyRows(connection);
-      await restoreTables(connection, backup, advanceProgress);
+      await replaceStudyTables(connection, () =>
+        restoreTables(connection, backup, advanceProgress),
+      );
       await restoreWallpapers(services, connection, backup, advanceProgress);
       await writeTimer(connection, { ...INITIAL_TIMER_STATE, subjectId: backup.selectedSubjectId });
       await writePreferences(services, backup.preferences);

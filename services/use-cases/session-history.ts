@@ -25,7 +25,7 @@ export async function deleteSession(
     deleteSessionRow(connection, sessionId),
   );
   // The daily reminder depends on whether today has a session.
-  await syncNotifications(services);
+  void syncNotifications(services);
   return session;
 }
 
@@ -35,5 +35,5 @@ export async function restoreSession(services: Services, session: Session): Prom
     // Another session may have completed since the deletion.
     await awardAchievements(connection, 'session', services.clock.now());
   });
-  await syncNotifications(services);
+  void syncNotifications(services);
 }

@@ -24,8 +24,8 @@ CREATE TABLE `cards` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `cards_id_unique` ON `cards` (`id`);--> statement-breakpoint
-CREATE INDEX `cards_by_deck` ON `cards` (`deck_id`);--> statement-breakpoint
-CREATE INDEX `cards_by_due` ON `cards` (`deck_id`,`stage`,`due_at`);--> statement-breakpoint
+CREATE INDEX `cards_by_deck` ON `cards` (`deck_id`,`position`,`search_text`);--> statement-breakpoint
+CREATE INDEX `cards_by_due` ON `cards` (`deck_id`,`stage`,`due_at`,`position`,`lapses`,`ease`,`interval_days`);--> statement-breakpoint
 CREATE INDEX `cards_by_time` ON `cards` (`due_at`);--> statement-breakpoint
 CREATE TABLE `decks` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -37,13 +37,14 @@ CREATE TABLE `decks` (
 );
 --> statement-breakpoint
 CREATE TABLE `review_logs` (
-	`id` text PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
 	`card_id` text NOT NULL,
 	`grade` integer NOT NULL,
 	`reviewed_at` integer NOT NULL,
 	`new_interval` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE UNIQUE INDEX `review_logs_id_unique` ON `review_logs` (`id`);--> statement-breakpoint
 CREATE INDEX `review_logs_by_time` ON `review_logs` (`reviewed_at`,`grade`);--> statement-breakpoint
 CREATE TABLE `entitlement` (
 	`id` integer PRIMARY KEY NOT NULL,

@@ -4,10 +4,8 @@ import type { RowCounts } from '@/lib/backup/backup-format';
 import type { CsvSession } from '@/lib/backup/format-sessions-csv';
 import type { Connection, SqlValue } from '@/services/interfaces/database';
 import { BACKUP_TABLES, type BackupTable } from '@/services/storage/backup-tables';
-import { entitlement } from '@/services/storage/schema/entitlement';
 import { sessions } from '@/services/storage/schema/sessions';
 import { subjects } from '@/services/storage/schema/subjects';
-import { timerState } from '@/services/storage/schema/timer';
 import { wallpapers } from '@/services/storage/schema/wallpapers';
 
 const PAGE_SIZE = 500;
@@ -57,28 +55,6 @@ export async function insertBackupRows(
 export function isConstraintError(error: unknown): boolean {
   // Drizzle wraps the driver's error in one whose message includes the parameters.
   return error instanceof Error && /constraint failed/.test(String(error.cause));
-}
-
-/** Empties every table that a restore replaces. */
-export async function deleteStudyRows(connection: Connection): Promise<void> {
-  await connection.delete(timerState);
-  await connection.delete(wallpapers);
-  for (const { name } of [...BACKUP_TABLES].reverse()) {
-    await connection.run(sql`delete from ${sql.identifier(name)}`);
-  }
-  // SQLite keeps the highest card position in this table.
-  await connection.run(sql`delete from sqlite_sequence`);
-}
-
-export async function deleteAllRows(connection: Connection): Promise<void> {
-  await deleteStudyRows(connection);
-  await connection.delete(entitlement);
-}
-
-/** Removes deleted text from the database file and its WAL. Call it outside a transaction. */
-export async function compactDatabase(connection: Connection): Promise<void> {
-  await connection.run(sql`VACUUM`);
-  await connection.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
 }
 
 export function countSessionRows(connection: Connection): Promise<number> {

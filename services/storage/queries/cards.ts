@@ -75,6 +75,8 @@ export async function findCardWithFront(
         ne(cards.id, excludedId),
       ),
     )
+    // This order selects `cards_by_deck`, which holds `searchText`.
+    .orderBy(cards.position)
     .limit(PAGE_SIZE);
   const frontKey = front.normalize().toLowerCase();
   return candidates.find((card) => card.front.normalize().toLowerCase() === frontKey) ?? null;

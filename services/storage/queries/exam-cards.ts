@@ -68,13 +68,22 @@ export function listLateCards(
   { exam, now, cursor }: LateCardFilter,
   limit: number,
 ): Promise<ExamReviewCard[]> {
-  // `in` sorts the positions, so the table is read in storage order instead of by `dueAt`.
-  const latePositions = connection
+  const weakestFirst = [desc(lapses), asc(ease), asc(intervalDays), asc(position)];
+  // This reads `cards_by_due` alone, so the table is read only for the cards that are returned.
+  const weakestPositions = connection
     .select({ position })
     .from(decks)
     // In SQLite, a cross join fixes `decks` as the outer loop, so other subjects are never read.
     .crossJoin(cards)
-    .where(and(matchSubjectDecks(exam), matchDeckCards(matchLateDueAt(exam, now))));
+    .where(
+      and(
+        matchSubjectDecks(exam),
+        matchDeckCards(matchLateDueAt(exam, now)),
+        cursor && matchAfterCursor(cursor),
+      ),
+    )
+    .orderBy(...weakestFirst)
+    .limit(limit);
   return connection
     .select({
       id: cards.id,
@@ -85,7 +94,6 @@ export function listLateCards(
     })
     .from(cards)
     .innerJoin(decks, eq(decks.id, cards.deckId))
-    .where(and(inArray(position, latePositions), cursor && matchAfterCursor(cursor)))
-    .orderBy(desc(lapses), asc(ease), asc(intervalDays), asc(position))
-    .limit(limit);
+    .where(inArray(position, weakestPositions))
+    .orderBy(...weakestFirst);
 }

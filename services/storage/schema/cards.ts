@@ -43,10 +43,18 @@ export const cards = sqliteTable(
         ),
       ),
   },
-  // Every index ends with `position` implicitly.
+  // The trailing columns let a search in one deck, and exam review's order, skip the table.
   (table) => [
-    index('cards_by_deck').on(table.deckId),
-    index('cards_by_due').on(table.deckId, table.stage, table.dueAt),
+    index('cards_by_deck').on(table.deckId, table.position, table.searchText),
+    index('cards_by_due').on(
+      table.deckId,
+      table.stage,
+      table.dueAt,
+      table.position,
+      table.lapses,
+      table.ease,
+      table.intervalDays,
+    ),
     index('cards_by_time').on(table.dueAt),
   ],
 );
@@ -54,7 +62,8 @@ export const cards = sqliteTable(
 export const reviewLogs = sqliteTable(
   'review_logs',
   {
-    id: text('id').primaryKey(),
+    /** Not the primary key, whose index a restore could not build after the rows. */
+    id: text('id').notNull().unique(),
     /** Not a foreign key: a review stays in Stats after its card is deleted. */
     cardId: text('card_id').notNull(),
     grade: integer('grade').$type<Grade>().notNull(),

@@ -2,7 +2,7 @@ import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** In execution order. */
 export const PENDING_STEP_NAMES = [
-  'deleteRows',
+  'resetTables',
   'clearPreferences',
   'revertPreferences',
   'resetNotifications',
