@@ -2,7 +2,7 @@ import { type CardSides, MAX_CARD_SIDE_LENGTH } from '@/lib/cards/card';
 import { countCharacters } from '@/lib/text/count-characters';
 
 import { listClozeNumbers, renderCloze } from './cloze';
-import { convertHtmlToText, type SideContent } from './html';
+import { convertHtmlToText, hasTooManyTags, type SideContent } from './html';
 import type { MediaCounts, SkipReason } from './types';
 
 /** One outcome for a plain note, and one for each number of a cloze note. */
@@ -50,6 +50,9 @@ function buildClozeCards(note: SideContent, extraText: string): (CardSides | Ski
 
 /** `cells` holds the trimmed front and back cells of one row. */
 export function buildCards(cells: CardSides, { isHtml, allowsCloze }: NoteFormat): NoteOutcomes {
+  if (isHtml && (hasTooManyTags(cells.front) || hasTooManyTags(cells.back))) {
+    return { outcomes: ['too_many_tags'], imageCount: 0, soundCount: 0 };
+  }
   const front = readSide(cells.front, 'front', isHtml);
   const back = readSide(cells.back, 'back', isHtml);
   const outcomes = allowsCloze ? buildClozeCards(front, back.text) : [];

@@ -18,6 +18,8 @@ const MARKUP_PATTERN =
 const BARE_TAG_PATTERN = /<([a-z][^\s<>/]*)>/gi;
 const VOID_TAG_PATTERN = /^(?:br|hr|li|p)$/i;
 const MAX_INSPECTED_LENGTH = 4000;
+// html5parser recurses once for each level of nesting, and scans every open tag for a closing one.
+const MAX_TAG_COUNT = 2000;
 
 function hasUnclosedTag(cell: string): boolean {
   if (cell.length > MAX_INSPECTED_LENGTH || !cell.includes('<')) return false;
@@ -89,6 +91,11 @@ function removeTags(html: string, side: keyof CardSides): SideContent {
     },
   });
   return content;
+}
+
+/** Counts opening and closing tags. `convertHtmlToText` can overflow the stack when this is true. */
+export function hasTooManyTags(html: string): boolean {
+  return html.length > MAX_TAG_COUNT && (html.match(/</g)?.length ?? 0) > MAX_TAG_COUNT;
 }
 
 export function convertHtmlToText(html: string, side: keyof CardSides): SideContent {

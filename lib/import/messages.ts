@@ -20,6 +20,7 @@ export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
   media_only_back: 'Back is only an image or sound',
   too_long_front: `Front is over ${SIDE_LIMIT}`,
   too_long_back: `Back is over ${SIDE_LIMIT}`,
+  too_many_tags: 'Too much HTML formatting',
   duplicate_in_deck: 'Already in the deck',
   duplicate_in_file: 'Repeats an earlier card',
 };

@@ -63,6 +63,21 @@ describe('HTML', () => {
     });
   });
 
+  it.each([
+    ['front', `${'<b>'.repeat(30_000)}a\tb`],
+    ['back', `a\t${'<b>'.repeat(30_000)}b${'</b>'.repeat(30_000)}`],
+  ])('skips a row whose %s has 30,000 nested tags', (_, row) => {
+    expect(parseCards(`${HTML_HEADER}x\ty\n${row}`)).toMatchObject({
+      cards: [{ front: 'x', back: 'y' }],
+      skippedRows: [{ line: 4, reason: 'too_many_tags' }],
+    });
+  });
+
+  it('converts a side with 2,000 nested tags', () => {
+    const { cards } = parseCards(`${HTML_HEADER}${'<b>'.repeat(2000)}a\tb`);
+    expect(cards).toEqual([{ front: 'a', back: 'b' }]);
+  });
+
   it('detects markup in an export without directives', () => {
     expect(parseCards('x\ta<br>b').cards).toEqual([{ front: 'x', back: 'a\nb' }]);
   });

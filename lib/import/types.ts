@@ -6,6 +6,7 @@ export type SkipReason =
   | 'blank_row'
   | 'comment'
   | `${'empty' | 'media_only' | 'too_long'}_${keyof CardSides}`
+  | 'too_many_tags'
   | 'duplicate_in_deck'
   | 'duplicate_in_file';
 
