@@ -24,6 +24,7 @@ export function DeliveryDateField({ today, ...fieldProps }: Props): ReactNode {
       <DateField
         label="Deliver on"
         subtitle={isUpcoming ? `Arrives ${formatRelativeDate(value, today)}` : undefined}
+        today={today}
         {...getDeliveryRange(today)}
         {...fieldProps}
       />

@@ -74,6 +74,7 @@ export function ExamFormPage({ exam }: Props): ReactNode {
       <DateField
         label="Exam day"
         value={fields.examDate}
+        today={today}
         minDate={today}
         maxDate={getMaxExamDate(today)}
         subtitle={fields.examDate === null ? undefined : describeDate(fields.examDate, today)}

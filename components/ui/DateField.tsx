@@ -13,6 +13,7 @@ import { Sheet } from './Sheet';
 type Props = {
   label: string;
   value: LocalDate | null;
+  today: LocalDate;
   /** The first and last dates that the user can choose. */
   minDate: LocalDate;
   maxDate: LocalDate;

@@ -16,7 +16,7 @@ import {
   toLocalMonth,
 } from '@/lib/time/calendar-month';
 import { formatLocalDate } from '@/lib/time/format-time';
-import { type LocalDate, toLocalDate } from '@/lib/time/local-date';
+import type { LocalDate } from '@/lib/time/local-date';
 
 import { AppText } from './AppText';
 import { CalendarCell, getColumnWidth } from './CalendarCell';
@@ -26,6 +26,7 @@ import { PressableScale } from './PressableScale';
 
 type Props = {
   value: LocalDate | null;
+  today: LocalDate;
   minDate: LocalDate;
   maxDate: LocalDate;
   onChange: (date: LocalDate) => void;
@@ -39,9 +40,9 @@ function formatMonth(month: LocalMonth, pattern = 'MMMM yyyy'): string {
 }
 
 /** A month grid. Its title switches to a grid of years and months, for a distant date. */
-export function DatePicker({ value, minDate, maxDate, onChange }: Props): ReactNode {
+export function DatePicker({ value, today, minDate, maxDate, onChange }: Props): ReactNode {
   const styles = useStyles();
-  const { clock, locale } = useServices();
+  const { locale } = useServices();
   const [requestedMonth, setRequestedMonth] = useState(toLocalMonth(value ?? minDate));
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
 
@@ -68,7 +69,6 @@ export function DatePicker({ value, minDate, maxDate, onChange }: Props): ReactN
   }
 
   function renderDays(): ReactNode {
-    const today = toLocalDate(clock.now());
     const dates = listMonthGridDates(month, locale.getFirstWeekday());
     return (
       <>

@@ -89,6 +89,16 @@ describe('form', () => {
     expect(screen.getByRole('radio', { name: 'Tuesday 9 February 2027' })).toBeDisabled();
   });
 
+  test('an open month grid moves today’s outline at midnight', async () => {
+    await renderApp(await createTestServices({ now: '2027-02-10T23:59' }), '/exams/new');
+    await pressControl('Choose a date');
+
+    await advanceClock(MINUTE_MS);
+
+    expect(screen.getByRole('radio', { name: 'Wednesday 10 February 2027' })).toBeDisabled();
+    expect(screen.UNSAFE_getByProps({ isOutlined: true }).props.text).toBe('11');
+  });
+
   test('the month grid starts on the first weekday of the device', async () => {
     const services = await createTestServices();
     jest.spyOn(services.locale, 'getFirstWeekday').mockReturnValue(0);
