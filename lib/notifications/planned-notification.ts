@@ -1,10 +1,15 @@
 export type NotificationChannel = 'timer' | 'letters' | 'reminder';
 
+/** A wall-clock time in every week. `weekday` 0 is Sunday, as in `Date.getDay`. */
+type WeeklyTime = { weekday: number; hour: number; minute: number };
+
 export type PlannedNotification = {
-  /** Unique per delivery: consecutive taps that share an identifier are reported once. */
+  /** Scheduling an id again replaces its pending notification. */
   id: string;
   channel: NotificationChannel;
   fireAt: number;
+  /** Makes the notification repeat. `fireAt` must be the next occurrence of this time. */
+  weeklyTime?: WeeklyTime;
   title: string;
   body: string;
   /** The route that a tap opens. */

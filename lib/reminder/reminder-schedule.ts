@@ -1,11 +1,11 @@
 import type { PlannedNotification } from '@/lib/notifications/planned-notification';
+import { DAYS_PER_WEEK } from '@/lib/time/calendar-month';
 import { formatTimeOfDay } from '@/lib/time/format-time';
 import { addCalendarDays, type LocalDate, toLocalDate, toTimestamp } from '@/lib/time/local-date';
 
 import type { ReminderTime } from './reminder-preference';
 
-/** A repeating trigger cannot skip a day, so each day gets its own notification. */
-const REMINDER_DAY_COUNT = 14;
+const SINGLE_REMINDER_WEEK_COUNT = 9;
 
 export const REMINDER_TEXT = {
   title: 'Time to study',
@@ -27,22 +27,38 @@ export function formatReminderHour(hour: number, uses24HourClock: boolean): stri
   return formatReminderTime({ hour, minute: 0 }, uses24HourClock).replace(':00', '');
 }
 
-/** The reminders still to come within REMINDER_DAY_COUNT days, except on `studyDates`. */
+function getWeekday(date: LocalDate): number {
+  return new Date(date).getUTCDay();
+}
+
+/**
+ * One weekly reminder for each weekday, in chronological order. A repeating trigger cannot skip a
+ * date, so the weekday of any upcoming date in `studyDates` gets single reminders instead.
+ */
 export function createReminderNotifications(
   { hour, minute }: ReminderTime,
   studyDates: LocalDate[],
   now: number,
 ): PlannedNotification[] {
   const today = toLocalDate(now);
-  return Array.from({ length: REMINDER_DAY_COUNT }, (_, index) => addCalendarDays(today, index))
-    .filter((date) => !studyDates.includes(date))
-    .map((date) => toTimestamp(date, hour, minute))
-    .filter((fireAt) => fireAt > now)
-    .map((fireAt) => ({
+  const firstDate = toTimestamp(today, hour, minute) > now ? today : addCalendarDays(today, 1);
+  const dates = Array.from({ length: SINGLE_REMINDER_WEEK_COUNT * DAYS_PER_WEEK }, (_, index) =>
+    addCalendarDays(firstDate, index),
+  );
+  const studyWeekdays = dates.filter((date) => studyDates.includes(date)).map(getWeekday);
+
+  return dates.flatMap((date, index) => {
+    const weekday = getWeekday(date);
+    const isWeekly = !studyWeekdays.includes(weekday);
+    if (isWeekly ? index >= DAYS_PER_WEEK : studyDates.includes(date)) return [];
+    const fireAt = toTimestamp(date, hour, minute);
+    return {
       ...REMINDER_TEXT,
       id: `reminder-${fireAt}`,
       channel: 'reminder',
       fireAt,
+      weeklyTime: isWeekly ? { weekday, hour, minute } : undefined,
       href: '/',
-    }));
+    };
+  });
 }

@@ -4,6 +4,7 @@ import {
   cancelScheduledNotificationAsync,
   getAllScheduledNotificationsAsync,
   type NotificationChannelInput,
+  type NotificationTriggerInput,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
@@ -40,9 +41,31 @@ export async function createAndroidChannels(): Promise<void> {
   }
 }
 
-async function scheduleNotification(notification: PlannedNotification): Promise<void> {
-  const { id, channel, fireAt, title, body, href } = notification;
+function createTrigger({
+  channel,
+  fireAt,
+  weeklyTime,
+}: PlannedNotification): NotificationTriggerInput {
+  if (weeklyTime) {
+    return {
+      ...weeklyTime,
+      type: SchedulableTriggerInputTypes.WEEKLY,
+      // expo-notifications numbers weekdays from 1 (Sunday) to 7.
+      weekday: weeklyTime.weekday + 1,
+      channelId: channel,
+    };
+  }
   const triggerTime = Math.max(fireAt, Date.now() + MIN_TRIGGER_DELAY_MS);
+  return {
+    type: SchedulableTriggerInputTypes.DATE,
+    // iOS rounds down to a second, which would fire before the phase ends.
+    date: Math.ceil(triggerTime / SECOND_MS) * SECOND_MS,
+    channelId: channel,
+  };
+}
+
+async function scheduleNotification(notification: PlannedNotification): Promise<void> {
+  const { id, channel, title, body, href } = notification;
   await scheduleNotificationAsync({
     identifier: id,
     content: {
@@ -54,12 +77,7 @@ async function scheduleNotification(notification: PlannedNotification): Promise<
       // A time-sensitive notification passes through an iOS Focus, which students often turn on.
       interruptionLevel: channel === 'timer' ? 'timeSensitive' : 'active',
     },
-    trigger: {
-      type: SchedulableTriggerInputTypes.DATE,
-      // iOS rounds down to a second, which would fire before the phase ends.
-      date: Math.ceil(triggerTime / SECOND_MS) * SECOND_MS,
-      channelId: channel,
-    },
+    trigger: createTrigger(notification),
   });
 }
 

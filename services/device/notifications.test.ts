@@ -13,7 +13,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   AndroidNotificationPriority: { HIGH: 'high' },
   PermissionStatus: { GRANTED: 'granted' },
-  SchedulableTriggerInputTypes: { DATE: 'date' },
+  SchedulableTriggerInputTypes: { DATE: 'date', WEEKLY: 'weekly' },
   addNotificationResponseReceivedListener: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -111,6 +111,16 @@ test.each([
 
   expect(native.scheduleNotificationAsync.mock.lastCall).toMatchObject([
     { trigger: { date, channelId: 'timer' } },
+  ]);
+});
+
+test('a weekly notification on Sunday gets a repeating trigger for weekday 1', async () => {
+  const weeklyTime = { weekday: 0, hour: 18, minute: 30 };
+
+  await createDeviceNotifications().replacePending([{ ...createPlanned('a'), weeklyTime }]);
+
+  expect(native.scheduleNotificationAsync.mock.lastCall).toMatchObject([
+    { trigger: { type: 'weekly', weekday: 1, hour: 18, minute: 30, channelId: 'timer' } },
   ]);
 });
 
