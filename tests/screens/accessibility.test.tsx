@@ -1,17 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { loadSampleData } from '@/dev/sample-data/load-sample-data';
 import { createTestServices } from '@/tests/support/create-test-services';
 import { getPathname, renderApp } from '@/tests/support/render-app';
-
-// Reanimated reads the system setting once, when it loads, and its index cannot be spied on.
-const useReducedMotion = jest.spyOn(
-  jest.requireActual<{ useReducedMotion: () => boolean }>(
-    'react-native-reanimated/lib/module/hook/useReducedMotion',
-  ),
-  'useReducedMotion',
-);
 
 type Element = typeof screen.root;
 
@@ -71,7 +64,7 @@ function getRoleAndLabel(element: Element) {
 
 beforeEach(() => {
   setWindow(390, 844, 1);
-  useReducedMotion.mockReturnValue(false);
+  jest.mocked(useReducedMotion).mockReturnValue(false);
 });
 
 test.each(MAIN_PATHS)('every pressable on %s has a role and a label', async (path) => {
@@ -130,7 +123,7 @@ describe.each([
   { isMotionReduced: false, stackAnimation: 'slide_from_bottom', rotateY: '-90deg' },
   { isMotionReduced: true, stackAnimation: 'none', rotateY: '0deg' },
 ])('with Reduce Motion set to $isMotionReduced', ({ isMotionReduced, stackAnimation, rotateY }) => {
-  beforeEach(() => useReducedMotion.mockReturnValue(isMotionReduced));
+  beforeEach(() => jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced));
 
   test(`a screen opens with the animation "${stackAnimation}"`, async () => {
     await openSampleApp('/subjects/new');

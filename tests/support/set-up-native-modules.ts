@@ -1,4 +1,7 @@
 /* These replace third-party native modules only, with the mocks that their packages ship. */
+
+// Reanimated loads first, or expo-router installs a partial mock that breaks the bottom sheet.
+import 'react-native-reanimated';
 import 'expo-router/testing-library';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -24,8 +27,12 @@ jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet
 // The test renderer has no native view tags.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
-// expo-router's testing library installs a partial Reanimated mock that breaks the bottom sheet.
-jest.dontMock('react-native-reanimated');
+// Reanimated reads Reduce Motion once, when it loads, so a test sets it through this hook.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual<object>('react-native-reanimated'),
+  useReducedMotion: jest.fn(() => false),
+}));
 jest.requireActual<{ setUpTests: () => void }>('react-native-reanimated').setUpTests();
 
 afterEach(() => {
