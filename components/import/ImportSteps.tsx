@@ -169,7 +169,7 @@ export function ImportSteps({
   }
   return (
     <ImportPreviewPage
-      sourceName={fileName ?? 'Pasted text'}
+      sourceName={typeof source === 'string' ? 'Pasted text' : (fileName ?? 'Your file')}
       preview={preview}
       selectedDeckCount={selectedDeckNames.length}
       destination={destination}

@@ -11,7 +11,6 @@ it.each([
   [['Spanish::Verbs', 'Spanish::Nouns'], 'export.txt', 'Spanish'],
   [['Spanish::Verbs', 'French::Verbs'], 'All Decks.txt', 'All Decks'],
   [[null], 'cell_biology.csv', 'cell biology'],
-  [[null], 'msf:1042', 'Imported cards'],
   [[null], undefined, 'Imported cards'],
   [['𠮷'.repeat(81)], undefined, '𠮷'.repeat(80)],
 ])('suggests a name for the decks %j in %s', (deckNames, fileName, expectedName) => {

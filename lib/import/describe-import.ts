@@ -83,10 +83,7 @@ export function suggestDeckName(deckNames: SourceDeck['name'][], fileName = ''):
   const commonPath = (paths[0] ?? []).filter((_, depth, firstPath) =>
     paths.every((path) => path.slice(0, depth + 1).join() === firstPath.slice(0, depth + 1).join()),
   );
-  // Android's document ids, such as `msf:1042`, are not names.
-  const fileTitle = fileName.includes(':')
-    ? ''
-    : fileName.replace(/\.\w{1,5}$/, '').replaceAll('_', ' ');
+  const fileTitle = fileName.replace(/\.\w{1,5}$/, '').replaceAll('_', ' ');
   const name = commonPath.at(-1)?.trim() || fileTitle.trim() || DEFAULT_DECK_NAME;
   return [...name].slice(0, MAX_TITLE_LENGTH).join('');
 }

@@ -8,6 +8,13 @@ import { createExportCacheFile, createPickedCacheFile, deleteCacheFiles } from '
 // iOS returns a temporary copy; Android returns a `content://` URI of the user's own file.
 const IS_PICKED_FILE_A_COPY = Platform.OS === 'ios';
 
+// Android's `name` is the end of a document id, such as `primary:Verbs.csv`, `msf:1042` or `17`.
+const DOCUMENT_NAME_PATTERN = /[^:]+\.\w{1,5}$/;
+
+function getPickedFileName({ name }: File): string | undefined {
+  return Platform.OS === 'android' ? DOCUMENT_NAME_PATTERN.exec(name)?.[0] : name;
+}
+
 function accessFile<Result>(
   file: File,
   mode: FileMode,
@@ -35,7 +42,8 @@ async function cachePickedFile(file: File): Promise<File> {
 }
 
 async function openPickedFile(file: File): Promise<SelectedFile> {
-  const { name, size } = file;
+  const name = getPickedFileName(file);
+  const { size } = file;
   // Android reports an unknown size as 0. With a known size the copy waits for the first read, so
   // that an oversized file is refused at once.
   let cachedFile = IS_PICKED_FILE_A_COPY || !size ? await cachePickedFile(file) : null;

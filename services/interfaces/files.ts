@@ -1,6 +1,6 @@
 export type SelectedFile = {
-  /** May lack an extension on Android. */
-  name: string;
+  /** Undefined when an Android provider identifies the file only by an id. */
+  name: string | undefined;
   byteCount: number;
   /** Reads up to `byteCount` bytes from `offset`. */
   readBytes: (offset: number, byteCount: number) => Promise<Uint8Array>;
