@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useConfirmation } from '@/components/ui/ConfirmationProvider';
-import { hideToast, displayToast } from '@/components/ui/toast';
+import { displayToast, hideToast } from '@/components/ui/toast';
 import { useServices } from '@/context/ServicesContext';
 import { useDataMutation } from '@/hooks/use-data-mutation';
 import type { LetterDraft } from '@/lib/letters/letter-draft';

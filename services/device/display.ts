@@ -6,7 +6,7 @@ import { Appearance } from 'react-native';
 
 import type { Display } from '@/services/interfaces/display';
 
-const KEEP_AWAKE_TAG = 'flip-clock';
+const KEEP_AWAKE_TAG = 'switchback';
 
 /** Holds the splash screen from this call until `hideSplash`. */
 export function createDeviceDisplay(): Display {

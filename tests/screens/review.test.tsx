@@ -5,6 +5,7 @@ import { cards, reviewLogs } from '@/services/storage/schema/cards';
 import { insertTestCard, insertTestDeck } from '@/tests/support/card-fixtures';
 import { createTestServices, type TestServices } from '@/tests/support/create-test-services';
 import { failNextStatement, readRows } from '@/tests/support/fixtures';
+import { holdStatements } from '@/tests/support/hold-statements';
 import {
   advanceClock,
   enterText,
@@ -59,15 +60,11 @@ test('a double tap to reveal gives no grade', async () => {
 test('Good tapped twice during a slow write grades one card', async () => {
   await openReviewRoute(['SN2', 'E1']);
   await pressControl('Show answer');
-  const runStatement = services.sql.run;
-  services.sql.run = async (statement, parameters) => {
-    if (statement === 'COMMIT') await new Promise((resolve) => setTimeout(resolve, 500));
-    return runStatement(statement, parameters);
-  };
+  const releaseStatements = holdStatements(services, /^COMMIT/);
 
   await tapButton(/^Good/);
   await tapButton(/^Good/);
-  await advanceClock(1000);
+  await releaseStatements();
 
   expect(await readRows(services, reviewLogs)).toHaveLength(1);
   expect(screen.getByText('E1')).toBeOnTheScreen();

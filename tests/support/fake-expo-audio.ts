@@ -35,5 +35,3 @@ export function createFakeAudioPlayer(source: unknown) {
   };
   return player;
 }
-
-export type FakeAudioPlayer = ReturnType<typeof createFakeAudioPlayer>;
