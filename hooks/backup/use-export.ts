@@ -1,10 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { useServices } from '@/context/ServicesContext';
 import { useDataMutation } from '@/hooks/use-data-mutation';
 import { useDataQuery } from '@/hooks/use-data-query';
 import type { RowCounts } from '@/lib/backup/backup-format';
-import { countBackupRows } from '@/services/storage/queries/backup';
 import {
+  countBackupContent,
   exportBackup,
   exportSessionsCsv,
   shareBackup,
@@ -29,5 +30,9 @@ export function useExport(kind: keyof typeof EXPORT_KINDS): LongTask {
 }
 
 export function useRowCounts(): UseQueryResult<RowCounts> {
-  return useDataQuery({ key: ['rowCounts'], read: countBackupRows });
+  const { wallpaperFiles } = useServices();
+  return useDataQuery({
+    key: ['rowCounts'],
+    read: (connection) => countBackupContent(connection, wallpaperFiles),
+  });
 }

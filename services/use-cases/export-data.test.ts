@@ -6,6 +6,7 @@ import {
   createServicesWithData,
   getExportBytes,
   insertStudyData,
+  insertWallpaper,
 } from '@/tests/support/backup-fixtures';
 import { createTestServices, type TestServices } from '@/tests/support/create-test-services';
 import {
@@ -15,7 +16,7 @@ import {
   insertSubject,
 } from '@/tests/support/fixtures';
 
-import { exportBackup, exportSessionsCsv, shareBackup } from './export-data';
+import { countBackupContent, exportBackup, exportSessionsCsv, shareBackup } from './export-data';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -121,6 +122,19 @@ test('the CSV lists sessions oldest first, with local dates', async () => {
     '"Français",2027-01-31,00:10,50,50,2027-01-30 23:10:00,2027-01-31 00:00:00',
     '',
   ]);
+});
+
+test('a wallpaper whose file is missing is not counted as content', async () => {
+  const services = await createTestServices();
+  await insertWallpaper(services, Uint8Array.of(1));
+  services.wallpaperFiles.bytesByFileName.clear();
+  await insertWallpaper(services, Uint8Array.of(2));
+
+  const rowCounts = await services.database.read((connection) =>
+    countBackupContent(connection, services.wallpaperFiles),
+  );
+
+  expect(rowCounts.wallpapers).toBe(1);
 });
 
 test('the CSV keeps the date and time of a session after travel', async () => {

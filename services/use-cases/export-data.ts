@@ -12,12 +12,14 @@ import {
   getWallpaperEntryName,
   MANIFEST_ENTRY_NAME,
   PREFERENCES_ENTRY_NAME,
+  type RowCounts,
 } from '@/lib/backup/backup-format';
 import { selectPortablePreferences } from '@/lib/backup/backup-preferences';
 import { type AppendBytes, createZipWriter, type ZipWriter } from '@/lib/backup/create-zip-writer';
 import { formatSessionsCsv, SESSIONS_CSV_HEADER } from '@/lib/backup/format-sessions-csv';
 import { toLocalDate } from '@/lib/time/local-date';
 import type { Connection } from '@/services/interfaces/database';
+import type { WallpaperFiles } from '@/services/interfaces/wallpapers';
 import { BACKUP_TABLES } from '@/services/storage/backup-tables';
 import {
   countBackupRows,
@@ -37,6 +39,15 @@ const CHUNK_BYTES = 32 * 1024;
 const MAX_DEFLATED_ROW_COUNT = 100_000;
 /** Progress counts rows; a wallpaper takes about as long as this many. */
 const WALLPAPER_PROGRESS_UNITS = 1000;
+
+/** What an export would hold now. */
+export async function countBackupContent(
+  connection: Connection,
+  wallpaperFiles: WallpaperFiles,
+): Promise<RowCounts> {
+  const wallpapers = await listWallpapers(connection, wallpaperFiles);
+  return { ...(await countBackupRows(connection)), wallpapers: wallpapers.length };
+}
 
 /** Writes a file in one database task, which makes its content a consistent snapshot. */
 async function writeExportFile(

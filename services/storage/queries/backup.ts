@@ -6,12 +6,11 @@ import type { Connection, SqlValue } from '@/services/interfaces/database';
 import { BACKUP_TABLES, type BackupTable } from '@/services/storage/backup-tables';
 import { sessions } from '@/services/storage/schema/sessions';
 import { subjects } from '@/services/storage/schema/subjects';
-import { wallpapers } from '@/services/storage/schema/wallpapers';
 
 const PAGE_SIZE = 500;
 
 export async function countBackupRows(connection: Connection): Promise<RowCounts> {
-  const rowCounts: RowCounts = { wallpapers: await connection.$count(wallpapers) };
+  const rowCounts: RowCounts = {};
   for (const { name, condition } of BACKUP_TABLES) {
     rowCounts[name] = await connection.$count(sql`${sql.identifier(name)}`, condition);
   }
