@@ -1,14 +1,24 @@
 import type { Page } from '@playwright/test';
 
 import { CLOCK_THEMES } from '@/constants/clock-themes';
-import { captureScreen } from '@/e2e/support/capture-screen';
+import {
+  captureScreen,
+  DESIGN_PHONE,
+  LANDSCAPE_PHONE,
+  LARGE_PHONE,
+  SMALL_PHONE,
+} from '@/e2e/support/capture-screen';
 import { openApp, openEmptyApp, pressControl, START_TIME, test } from '@/e2e/support/test';
 import { pickWallpaper, tapClock } from '@/e2e/support/wallpapers';
 import { MINUTE_MS } from '@/lib/time/units';
 
-const PORTRAIT = { width: 390, height: 844 };
-const LANDSCAPE = { width: 844, height: 390 };
-const VIEWPORTS = [{ width: 320, height: 568 }, { width: 568, height: 320 }, LANDSCAPE, PORTRAIT];
+const VIEWPORTS = [
+  SMALL_PHONE,
+  { width: 568, height: 320 },
+  LANDSCAPE_PHONE,
+  LARGE_PHONE,
+  DESIGN_PHONE,
+];
 
 async function openClockWithTimer(page: Page) {
   await openApp(page, '/?data=sample&premium=1');
@@ -24,7 +34,7 @@ test('every clock theme', async ({ page }) => {
     await tapClock(page);
     await pressControl(page, name, 'radio');
     await tapClock(page);
-    await captureScreen(page, `clock-theme-${themeId}`, [LANDSCAPE, PORTRAIT]);
+    await captureScreen(page, `clock-theme-${themeId}`, [LANDSCAPE_PHONE, DESIGN_PHONE]);
   }
 });
 
@@ -40,7 +50,7 @@ test('clock options, a wallpaper and dimming', async ({ page }) => {
 
   await pressControl(page, 'Dim the clock', 'switch');
   await tapClock(page);
-  await captureScreen(page, 'clock-dimmed', [PORTRAIT]);
+  await captureScreen(page, 'clock-dimmed', [DESIGN_PHONE]);
 });
 
 test('the timer on the clock', async ({ page }) => {
@@ -52,7 +62,7 @@ test('the timer on the clock', async ({ page }) => {
 });
 
 test('frames of a flip', async ({ page }) => {
-  await page.setViewportSize(LANDSCAPE);
+  await page.setViewportSize({ width: 844, height: 390 });
   await openEmptyApp(page, '/clock');
   await page.clock.pauseAt(START_TIME.getTime() + 19 * MINUTE_MS - 50);
   await page.clock.runFor(250);

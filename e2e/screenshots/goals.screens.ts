@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, scrollToEnd } from '@/e2e/support/capture-screen';
+import { captureScreen, captureScreenEnd } from '@/e2e/support/capture-screen';
 import { expect, openApp, openEmptyApp, pressControl, test } from '@/e2e/support/test';
 
 // With Reduce Motion the climber is at its final position in every capture.
@@ -16,8 +16,7 @@ test('goals with sample data', async ({ page }) => {
   await page.getByText('Chemistry final').waitFor();
   await captureScreen(page, 'goals-list');
 
-  await scrollToEnd(page);
-  await captureScreen(page, 'goals-list-end');
+  await captureScreenEnd(page, 'goals-list-end');
 
   await pressControl(page, /^Chemistry final/);
   await captureScreen(page, 'goals-detail');

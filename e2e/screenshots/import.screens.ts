@@ -1,4 +1,4 @@
-import { captureScreen } from '@/e2e/support/capture-screen';
+import { captureScreen, DESIGN_PHONE } from '@/e2e/support/capture-screen';
 import { pickImportFile } from '@/e2e/support/pick-import-file';
 import { openApp, openEmptyApp, pressControl, test } from '@/e2e/support/test';
 
@@ -112,5 +112,5 @@ test('progress', async ({ page }) => {
   await openEmptyApp(page, '/import');
   await pickImportFile(page, 'Dictionary.csv', createRows(100_000));
   await pressControl(page, 'Import 100,000 cards');
-  await captureScreen(page, 'import-progress', [{ width: 390, height: 844 }]);
+  await captureScreen(page, 'import-progress', [DESIGN_PHONE]);
 });

@@ -1,4 +1,4 @@
-import { captureScreen, scrollToEnd } from '@/e2e/support/capture-screen';
+import { captureScreen, captureScreenEnd } from '@/e2e/support/capture-screen';
 import { openApp, openEmptyApp, pressControl, test } from '@/e2e/support/test';
 
 const BUY_YEARLY = 'Buy for $19.99 a year';
@@ -51,16 +51,14 @@ test('Paywall: already Premium', async ({ page }) => {
   await openEmptyApp(page, '/paywall?premium=1');
   await captureScreen(page, 'paywall-already-premium');
 
-  await scrollToEnd(page);
-  await captureScreen(page, 'paywall-end');
+  await captureScreenEnd(page, 'paywall-end');
 });
 
 test('the end of More with Premium', async ({ page }) => {
   await openApp(page, '/more?data=sample&premium=1');
   await captureScreen(page, 'more-premium');
 
-  await scrollToEnd(page);
-  await captureScreen(page, 'more-end');
+  await captureScreenEnd(page, 'more-end');
 });
 
 test('More, support and privacy', async ({ page }) => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, scrollToEnd } from '@/e2e/support/capture-screen';
+import { captureScreen, captureScreenEnd } from '@/e2e/support/capture-screen';
 import { openApp, openEmptyApp, pressControl, test } from '@/e2e/support/test';
 
 const TEMPLATE_NAMES = ['Summit', 'Paper', 'Bars'];
@@ -32,8 +32,7 @@ test('Premium stats', async ({ page }) => {
   await pressControl(page, /^Wed 30 December/, 'radio');
   await captureScreen(page, 'stats-premium-month');
 
-  await scrollToEnd(page);
-  await captureScreen(page, 'stats-premium-year');
+  await captureScreenEnd(page, 'stats-premium-year');
 });
 
 test('free stats', async ({ page }) => {
@@ -41,8 +40,7 @@ test('free stats', async ({ page }) => {
   await page.getByText('current streak').waitFor();
   await captureScreen(page, 'stats-free-week');
 
-  await scrollToEnd(page);
-  await captureScreen(page, 'stats-free-end');
+  await captureScreenEnd(page, 'stats-free-end');
 
   await pressControl(page, 'Month, Premium', 'radio');
   await captureScreen(page, 'stats-free-month');
