@@ -106,7 +106,7 @@ export default function TimerSettingsRoute(): ReactNode {
           <ListRow
             icon={Bell}
             title="Turn on notifications"
-            subtitle="Hear when time’s up, even with your phone locked"
+            subtitle="Hear the timer with your phone locked"
             onPress={enableNotifications}
           />
         </RowGroup>

@@ -62,7 +62,7 @@ export function CardList({ filter, decks, header, emptyState }: Props): ReactNod
           )}
           ListHeaderComponent={header}
           ListEmptyComponent={emptyState}
-          contentContainerStyle={{ paddingBottom: bottomInset }}
+          contentContainerStyle={{ paddingBottom: bottomInset + 12 }}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}

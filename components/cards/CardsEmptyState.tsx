@@ -42,7 +42,7 @@ export function CardsEmptyState({ title, createLabel, onCreate, deckId }: Props)
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  fan: { width: 112, height: 144, marginBottom: 8 },
+  fan: { width: 112, height: 144 },
   card: {
     position: 'absolute',
     inset: 0,

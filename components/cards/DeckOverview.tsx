@@ -29,7 +29,7 @@ export function DeckOverview({ deck }: Props): ReactNode {
             <AppText variant="headline">{formatCount(cardCount, 'card')}</AppText>
             <AppText variant="caption" color="textSecondary" style={styles.line}>
               {subject?.name ?? NO_SUBJECT_LABEL}
-              {dueCount === 0 && ' · all caught up'}
+              {dueCount === 0 && ' · all\u00A0caught\u00A0up'}
             </AppText>
           </View>
         </View>

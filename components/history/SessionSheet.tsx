@@ -3,11 +3,13 @@ import { type ReactNode, useState } from 'react';
 
 import { SubjectPickerSheet } from '@/components/subjects/SubjectPickerSheet';
 import { SubjectTile } from '@/components/subjects/SubjectTile';
+import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { NO_SUBJECT_LABEL } from '@/constants/subjects';
 import { useServices } from '@/context/ServicesContext';
+import { useColors } from '@/context/ThemeContext';
 import { useDeleteSession } from '@/hooks/stats/use-session-history';
 import { useSubject } from '@/hooks/subjects/use-subjects';
 import { useDataMutation } from '@/hooks/use-data-mutation';
@@ -21,6 +23,7 @@ type Props = { session: Session; isOpen: boolean; onClose: () => void };
 
 /** Stays mounted when closed, because the picker can return later with a newly created subject. */
 export function SessionSheet({ session, isOpen, onClose }: Props): ReactNode {
+  const { danger } = useColors();
   const today = useToday();
   const subject = useSubject(session.subjectId);
   const startTime = formatSessionStart(session, useServices().locale.uses24HourClock());
@@ -54,9 +57,12 @@ export function SessionSheet({ session, isOpen, onClose }: Props): ReactNode {
             subtitle={subject?.name ?? NO_SUBJECT_LABEL}
             onPress={handleChangeSubject}
           />
-        </RowGroup>
-        <RowGroup>
-          <ListRow icon={Trash} title="Delete session" isDestructive onPress={handleDelete} />
+          <ListRow
+            leading={<IconTile icon={Trash} tint={danger} size={36} />}
+            title="Delete session"
+            isDestructive
+            onPress={handleDelete}
+          />
         </RowGroup>
       </Sheet>
       <SubjectPickerSheet

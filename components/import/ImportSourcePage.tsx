@@ -81,12 +81,7 @@ export function ImportSourcePage({ text, onChangeText, onSubmit }: Props): React
         value={programName}
         onChange={setProgramName}
       />
-      <AppText
-        variant="paragraph"
-        color="textSecondary"
-        aria-live="polite"
-        style={styles.directions}
-      >
+      <AppText variant="paragraph" color="textSecondary" aria-live="polite">
         {EXPORT_DIRECTIONS[programName]}
       </AppText>
     </Page>
@@ -98,5 +93,4 @@ const styles = StyleSheet.create({
   fileTitle: { marginTop: 10 },
   // A fixed height keeps a long paste scrolling inside the field.
   input: { height: 176, fontSize: 15 },
-  directions: { paddingHorizontal: 4 },
 });

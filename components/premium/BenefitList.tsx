@@ -12,7 +12,7 @@ import { Icon } from '@/components/ui/Icon';
 
 const BENEFITS = [
   { icon: Layers, text: 'Unlimited flashcard decks' },
-  { icon: ChartPie, text: 'Month view, subjects and best hours' },
+  { icon: ChartPie, text: 'Month view, subjects, best hours' },
   { icon: Headphones, text: 'All 4 sounds and 6 clock themes' },
   { icon: Image, text: 'Unlimited wallpapers' },
   { icon: EyeOff, text: 'No ads' },

@@ -11,7 +11,7 @@ import { BenefitList } from './BenefitList';
 type Props = { title: string; subtitle: string; footer: ReactNode; children?: ReactNode };
 
 // The height that the text, plans and buttons need; the mountain takes what is left.
-const CONTENT_HEIGHT = 556;
+const CONTENT_HEIGHT = 544;
 const MIN_HERO_HEIGHT = 150;
 const MAX_HERO_HEIGHT = 560;
 // The sky above the flag keeps it clear of the status bar.

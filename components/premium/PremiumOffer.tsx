@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
+import { goBack } from '@/components/ui/navigation';
 import { Notice } from '@/components/ui/Notice';
 import { useProducts, type useStoreActions } from '@/hooks/premium/use-store';
 import { useOnForeground } from '@/hooks/use-time';
@@ -76,7 +77,13 @@ export function PremiumOffer({ reason, store }: Props): ReactNode {
       <PaywallPage
         title="Switchback Premium"
         subtitle={subtitle}
-        footer={problem !== 'unavailable' && retryButton}
+        footer={
+          problem === 'unavailable' ? (
+            <ActionButton label="Go back" onPress={goBack} />
+          ) : (
+            retryButton
+          )
+        }
       >
         <Notice {...STORE_PROBLEMS[problem]} />
       </PaywallPage>

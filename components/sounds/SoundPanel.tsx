@@ -27,7 +27,7 @@ import { VolumeSlider } from './VolumeSlider';
 type Props = { soundId: SoundId };
 
 const SOUND_DESCRIPTIONS: Record<SoundId, string> = {
-  nature: 'A stream and distant birds',
+  nature: 'A stream and birds',
   lofi: 'Slow beats, soft keys',
   whiteNoise: 'Steady and even',
   rainCafe: 'Rain on the window',

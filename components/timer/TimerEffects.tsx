@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AchievementBanner } from '@/components/achievements/AchievementBanner';
 import { usePageLayout } from '@/components/ui/use-page-layout';
-import { ThemeContext, useThemeScheme } from '@/context/ThemeContext';
+import { ThemeContext } from '@/context/ThemeContext';
 import { useCelebration } from '@/hooks/achievements/use-celebration';
 import { useNotificationEffects } from '@/hooks/notifications/use-notification-effects';
 import { usePhaseCompletion } from '@/hooks/timer/use-phase-completion';
@@ -24,7 +24,6 @@ const TIMER_PATHNAMES = ['/', '/clock'];
 function LoadedTimerEffects({ timer }: Props): ReactNode {
   const pathname = usePathname();
   const { contentWidth, topInset } = usePageLayout();
-  const inverseScheme = useThemeScheme() === 'dark' ? 'light' : 'dark';
   const { startTimer } = useTimerCommands();
   const announcement = usePhaseEndAnnouncement(timer);
   const celebration = useCelebration();
@@ -35,10 +34,11 @@ function LoadedTimerEffects({ timer }: Props): ReactNode {
   if (!announcement && !isCelebrating) return null;
 
   const width = contentWidth + 2 * BANNER_OVERHANG;
-  // The portal puts the banners above an open sheet.
+  // The portal puts the banners above an open sheet. They are dark in both themes, since a white
+  // banner glares at night.
   return (
     <Portal>
-      <ThemeContext value={inverseScheme}>
+      <ThemeContext value="dark">
         <View style={[styles.banners, { top: topInset - 4, width }]}>
           {announcement && (
             <PhaseEndBanner

@@ -57,6 +57,7 @@ export function ActionButton({
         styles.button,
         styles[variant],
         isCompact && styles.compact,
+        isCompact && variant === 'secondary' && styles.raised,
         isDisabled && styles.disabled,
         style,
       ]}
@@ -86,6 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
   plain: { minHeight: MIN_TOUCH_SIZE },
   danger: { backgroundColor: colors.danger },
   compact: { minHeight: MIN_TOUCH_SIZE, borderRadius: RADIUS.pill },
+  raised: { backgroundColor: colors.surfaceRaised },
   disabled: { opacity: 0.4 },
   label: { flexShrink: 1 },
 }));

@@ -69,7 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.medium,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
   text: { flex: 1, marginRight: -12 },

@@ -13,7 +13,7 @@ export function EdgeFade({ style }: Props): ReactNode {
   return (
     <LinearGradient
       colors={[applyOpacity(background, 0), background]}
-      locations={[0, 0.75]}
+      locations={[0, 0.65]}
       style={[styles.fade, style]}
     />
   );

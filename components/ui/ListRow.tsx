@@ -43,6 +43,7 @@ export function ListRow({
 }: Props): ReactNode {
   const { isNarrow } = usePageLayout();
   const hasChevron = trailing === undefined && onPress !== undefined && !isDestructive;
+  const rowStyle = [styles.row, isNarrow && styles.narrowRow];
   const content = (
     <>
       {leading}
@@ -77,14 +78,14 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={[styles.row, isStacked && styles.stacked]}>{content}</View>;
+  if (!onPress) return <View style={[rowStyle, isStacked && styles.stacked]}>{content}</View>;
   return (
     <PressableScale
       role={role}
       aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
       aria-checked={isChecked}
       onPress={onPress}
-      style={styles.row}
+      style={rowStyle}
     >
       {content}
     </PressableScale>
@@ -100,6 +101,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
   },
+  narrowRow: { gap: 10, paddingRight: 12 },
   stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   text: { flex: 1 },
   // A right-to-left title stays beside its icon.

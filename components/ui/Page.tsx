@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { TAB_BAR_HEIGHT } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 
-import { FOOTER_FADE_HEIGHT, PageFooter } from './PageFooter';
+import { PageFooter } from './PageFooter';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { usePageLayout } from './use-page-layout';
 
@@ -23,6 +23,8 @@ type Props = PageHeaderProps & {
 };
 
 const CONTENT_END_PADDING = 24;
+/** The space between a focused field and the footer, for the field's error and the footer's fade. */
+const FIELD_CLEARANCE = 44;
 
 /** The frame of a screen: header, body and footer, clear of system bars and the tab bar. */
 export function Page({
@@ -57,10 +59,7 @@ export function Page({
       </View>
       {body === 'scroll' && <ScrollView {...scrollProps} />}
       {body === 'form' && (
-        <KeyboardAwareScrollView
-          bottomOffset={footerHeight + FOOTER_FADE_HEIGHT}
-          {...scrollProps}
-        />
+        <KeyboardAwareScrollView bottomOffset={footerHeight + FIELD_CLEARANCE} {...scrollProps} />
       )}
       {(body === 'list' || body === 'fixed') && (
         <View style={[styles.fixedColumn, columnStyle]}>{children}</View>

@@ -17,7 +17,7 @@ type Props = {
 };
 
 const FOOTER_PADDING = 12;
-export const FOOTER_FADE_HEIGHT = 20;
+const FOOTER_FADE_HEIGHT = 20;
 
 /** The buttons at the bottom of a `Page`. They stay above the keyboard and below any toast. */
 export function PageFooter({ hasFade, height, onHeightChange, children }: Props): ReactNode {
