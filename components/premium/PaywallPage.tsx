@@ -12,7 +12,7 @@ type Props = { title: string; subtitle: string; footer: ReactNode; children?: Re
 
 // The height that the text, plans and buttons need; the mountain takes what is left.
 const CONTENT_HEIGHT = 544;
-const MIN_HERO_HEIGHT = 150;
+const MIN_HERO_HEIGHT = 132;
 const MAX_HERO_HEIGHT = 560;
 // The sky above the flag keeps it clear of the status bar.
 const HERO_CROP = { top: -20, bottom: 484 };

@@ -12,7 +12,7 @@ import { REMINDER_TEXT } from '@/lib/reminder/reminder-schedule';
 
 type Props = { timeText: string };
 
-const MOUNTAIN_CROP = { top: 80, bottom: 440 };
+const MOUNTAIN_CROP = { top: 80, bottom: 405 };
 // Larger text would outgrow the wallpaper.
 const MAX_FONT_SCALE = 1.3;
 const ICON_COLORS = THEME_COLORS.dark;

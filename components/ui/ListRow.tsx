@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
   },
-  narrowRow: { gap: 10, paddingRight: 12 },
+  narrowRow: { gap: 8 },
   stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   text: { flex: 1 },
   // A right-to-left title stays beside its icon.
