@@ -4,7 +4,6 @@ import { type ReactNode, useState } from 'react';
 import { formatLocalDate } from '@/lib/time/format-time';
 import type { LocalDate } from '@/lib/time/local-date';
 
-import { AppText } from './AppText';
 import { DatePicker } from './DatePicker';
 import { ListRow } from './ListRow';
 import { RowGroup } from './RowGroup';
@@ -35,7 +34,7 @@ export function DateField({ label, subtitle, error, onChange, ...pickerProps }: 
 
   return (
     <>
-      <RowGroup title={label}>
+      <RowGroup title={label} error={error}>
         <ListRow
           icon={Calendar}
           title={value === null ? 'Choose a date' : formatLocalDate(value, 'EEE d MMMM yyyy')}
@@ -43,11 +42,6 @@ export function DateField({ label, subtitle, error, onChange, ...pickerProps }: 
           onPress={() => setIsSheetOpen(true)}
         />
       </RowGroup>
-      {error ? (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
-          {error}
-        </AppText>
-      ) : null}
       <Sheet title={label} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
         <DatePicker {...pickerProps} onChange={handleChange} />
       </Sheet>

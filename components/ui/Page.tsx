@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { TAB_BAR_HEIGHT } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 
+import { HeroScrollView } from './HeroScrollView';
 import { PageFooter } from './PageFooter';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { usePageLayout } from './use-page-layout';
@@ -16,7 +17,7 @@ type Props = PageHeaderProps & {
    * `list` holds a virtualized list, which scrolls itself; `fixed` is a full-height layout.
    */
   body?: 'scroll' | 'form' | 'list' | 'fixed';
-  /** A full-width picture that starts behind the header and scrolls with the content. */
+  /** A full-width picture that starts behind the header and scrolls with a `scroll` body. */
   hero?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -40,24 +41,18 @@ export function Page({
 
   const tabBarHeight = headerProps.variant === 'tab' ? TAB_BAR_HEIGHT : 0;
   const paddingBottom = CONTENT_END_PADDING + (footer ? 0 : bottomInset + tabBarHeight);
+  const header = <PageHeader {...headerProps} />;
   const scrollProps = {
     contentContainerStyle: styles.scrollContent,
     keyboardShouldPersistTaps: 'handled' as const,
     showsVerticalScrollIndicator: false,
-    children: (
-      <>
-        {hero}
-        <View style={[styles.column, columnStyle, { paddingBottom }]}>{children}</View>
-      </>
-    ),
+    children: <View style={[styles.column, columnStyle, { paddingBottom }]}>{children}</View>,
   };
 
   return (
     <View style={styles.page}>
-      <View style={hero ? styles.floatingHeader : undefined}>
-        <PageHeader {...headerProps} />
-      </View>
-      {body === 'scroll' && <ScrollView {...scrollProps} />}
+      {hero ? <HeroScrollView header={header} hero={hero} {...scrollProps} /> : header}
+      {body === 'scroll' && !hero && <ScrollView {...scrollProps} />}
       {body === 'form' && (
         <KeyboardAwareScrollView bottomOffset={footerHeight + FIELD_CLEARANCE} {...scrollProps} />
       )}
@@ -79,7 +74,6 @@ export function Page({
 
 const useStyles = createThemedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.background },
-  floatingHeader: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   scrollContent: { flexGrow: 1 },
   column: { flexGrow: 1, gap: 12, paddingTop: 4 },
   fixedColumn: { flex: 1, gap: 12, paddingTop: 4 },

@@ -25,9 +25,12 @@ type Props = { title: string; isOpen: boolean; onClose: () => void; children: Re
 const EXIT_ANIMATION = FadeOut.duration(150);
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  const styles = useStyles();
   return (
     <BottomSheetBackdrop
       {...props}
+      opacity={1}
+      style={[props.style, styles.scrim]}
       accessibilityLabel="Dismiss"
       appearsOnIndex={0}
       disappearsOnIndex={-1}
@@ -105,6 +108,7 @@ export function Sheet({ isOpen, ...sheetProps }: Props): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  scrim: { backgroundColor: colors.scrim },
   background: {
     ...StyleSheet.absoluteFill,
     borderTopLeftRadius: RADIUS.large,

@@ -7,7 +7,7 @@ import { createThemedStyles, useColors } from '@/context/ThemeContext';
 import { countCharacters } from '@/lib/text/count-characters';
 import { formatNumber } from '@/lib/text/format-count';
 
-import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 import { SectionLabel } from './SectionLabel';
 
 type Props = Omit<TextInputProps, 'maxLength' | 'onFocus' | 'onBlur'> & {
@@ -57,11 +57,7 @@ export function TextField({
           style,
         ]}
       />
-      {error ? (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
-          {error}
-        </AppText>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
     </View>
   );
 }

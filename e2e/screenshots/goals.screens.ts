@@ -20,6 +20,7 @@ test('goals with sample data', async ({ page }) => {
 
   await pressControl(page, /^Chemistry final/);
   await captureScreen(page, 'goals-detail');
+  await captureScreenEnd(page, 'goals-detail-end');
 
   await pressControl(page, 'Edit exam');
   await captureScreen(page, 'goals-form-edit');

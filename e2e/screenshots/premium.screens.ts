@@ -6,6 +6,7 @@ const BUY_YEARLY = 'Buy for $19.99 a year';
 test('Paywall: offer, nothing to restore and success', async ({ page }) => {
   await openEmptyApp(page, '/paywall?reason=decks');
   await captureScreen(page, 'paywall-offer');
+  await captureScreenEnd(page, 'paywall-offer-end');
 
   await pressControl(page, 'Restore purchases');
   await captureScreen(page, 'paywall-nothing-to-restore');

@@ -36,7 +36,7 @@ export function findNextAchievement(
 export function describeRequirement({ metric, target }: AchievementRule): string {
   const requirements: Record<AchievementMetric, string> = {
     sessionCount: `Finish ${formatCount(target, 'focus session')}.`,
-    bestStreak: `Finish a session on ${target} days in a row.`,
+    bestStreak: `Study ${target} days in a row.`,
     studyHours: `Focus for ${target} hours in all.`,
     reviewCount: `Review cards ${target} times.`,
     letterCount: 'Write a letter to your future self.',

@@ -34,7 +34,7 @@ it('counts the media that is left out', () => {
 it('names the text of an unused column, also far down the file', () => {
   const result = parseCards(`${'a\tb\n'.repeat(1500)}dog\ta pet\tloyal\ncat\ta pet\taloof`);
   expect(describeDroppedContent(result)).toBe(
-    'Other columns will be left out of 2 rows, such as “loyal” on line 1,501.',
+    'Text in other columns won’t be imported (2 rows), such as “loyal” on line 1,501.',
   );
 });
 

@@ -59,7 +59,7 @@ export function describeDroppedContent({
   ].filter(Boolean);
   const sentences = [
     droppedText &&
-      `Other columns will be left out of ${formatCount(droppedText.rowCount, 'row')}, such as “${shortenExcerpt(droppedText.excerpt)}” on line ${formatNumber(droppedText.line)}.`,
+      `Text in other columns won’t be imported (${formatCount(droppedText.rowCount, 'row')}), such as “${shortenExcerpt(droppedText.excerpt)}” on line ${formatNumber(droppedText.line)}.`,
     mediaCounts.length > 0 &&
       `Cards hold text only, so ${mediaCounts.join(' and ')} will be left out.`,
   ];

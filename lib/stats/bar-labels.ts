@@ -12,7 +12,7 @@ export type BarLabel = {
   isToday: boolean;
 };
 
-const HOUR_LABEL_INTERVAL = 4;
+const HOUR_LABEL_INTERVAL = 6;
 const MONTH_LABEL_INTERVAL = 7;
 
 export function createHourLabels(uses24HourClock: boolean): BarLabel[] {
