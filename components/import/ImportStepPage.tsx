@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 
 import { Page } from '@/components/ui/Page';
@@ -7,6 +8,6 @@ type Props = ComponentProps<typeof Page> & { onBack: () => void };
 
 /** A page within the import route. Android's back button returns to the previous step too. */
 export function ImportStepPage(props: Props): ReactNode {
-  useAndroidBack(true, props.onBack);
+  useAndroidBack(useIsFocused(), props.onBack);
   return <Page {...props} />;
 }

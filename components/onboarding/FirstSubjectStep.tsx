@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { SubjectFieldset } from '@/components/subjects/SubjectFieldset';
@@ -10,7 +11,7 @@ import type { SubjectForm } from '@/hooks/subjects/use-subject-form';
 type Props = { form: SubjectForm; onBack: () => void; onSkip: () => void };
 
 export function FirstSubjectStep({ form, onBack, onSkip }: Props): ReactNode {
-  useAndroidBack(true, onBack);
+  useAndroidBack(useIsFocused(), onBack);
   return (
     <Page
       body="form"

@@ -1,7 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. */
+/**
+ * While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. The
+ * listener is global, so `isEnabled` must be false while another screen covers the caller.
+ */
 export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {

@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { MINUTE_MS, SECOND_MS } from '@/lib/time/units';
 import { updateTimer } from '@/services/use-cases/timer';
@@ -9,10 +9,10 @@ import { grantPremium, insertSubject } from '@/tests/support/fixtures';
 import {
   advanceClock,
   getPathname,
+  pressBackButton,
   pressControl,
   renderApp,
   resumeAppAt,
-  waitForIdle,
 } from '@/tests/support/render-app';
 
 let services: TestServices;
@@ -88,11 +88,6 @@ describe('the display', () => {
 
 if (Platform.OS === 'android') {
   describe('the Android back button', () => {
-    async function pressBackButton() {
-      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
-      await waitForIdle();
-    }
-
     test('closes the options before the clock', async () => {
       await openClockOptions();
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { formatCardRows } from '@/lib/import/format-deck';
 import { cards, decks } from '@/services/storage/schema/cards';
@@ -10,6 +11,7 @@ import { previewFile, previewText, readCardPairs } from '@/tests/support/import-
 import {
   enterText,
   getPathname,
+  pressBackButton,
   pressControl,
   renderApp,
   waitForIdle,
@@ -88,6 +90,19 @@ test('a new deck beyond the free limit opens the Paywall', async () => {
 
   expect(getPathname()).toBe('/paywall');
 });
+
+if (Platform.OS === 'android') {
+  test('the Android back button closes the Paywall and keeps the preview beneath it', async () => {
+    await fillFreeDecks();
+    await previewText(services, 'sol,sun');
+    await pressControl('New deck, Premium', 'radio');
+
+    await pressBackButton();
+
+    expect(getPathname()).toBe('/import');
+    expect(screen.getByText('sun')).toBeOnTheScreen();
+  });
+}
 
 test('an existing deck can be chosen at the free limit', async () => {
   await fillFreeDecks();

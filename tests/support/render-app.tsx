@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { DeviceEventEmitter } from 'react-native';
 
 import { AppProviders } from '@/components/shell/AppProviders';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/motion';
@@ -61,5 +62,10 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 
 export async function enterText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+  await waitForIdle();
+}
+
+export async function pressBackButton() {
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
   await waitForIdle();
 }
