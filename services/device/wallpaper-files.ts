@@ -28,5 +28,7 @@ export const deviceWallpaperFiles: WallpaperFiles = {
   deleteFile: async (fileName) => {
     const file = getWallpaperFile(fileName);
     if (file.exists) file.delete();
+    const directory = getWallpaperDirectory();
+    if (directory.exists && directory.list().length === 0) directory.delete();
   },
 };

@@ -37,6 +37,16 @@ test('a failed task does not block the next one', async () => {
   expect(results).toMatchObject([{ status: 'rejected' }, { value: [[1]] }]);
 });
 
+test('the WAL file is limited to 4 MiB after a checkpoint', async () => {
+  const { database } = await createTestServices();
+
+  const rows = await database.read((connection) =>
+    connection.values(sql`PRAGMA journal_size_limit`),
+  );
+
+  expect(rows).toEqual([[4 * 1024 * 1024]]);
+});
+
 test('foreign keys are enforced', async () => {
   const services = await createTestServices();
 

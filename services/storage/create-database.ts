@@ -20,6 +20,8 @@ export function createDatabase(driver: SqlDriver): Database {
     await driver('PRAGMA foreign_keys = OFF', []);
     await migrateDatabase(driver, migrations);
     await driver('PRAGMA journal_mode = WAL', []);
+    // In bytes. Without it, the WAL file stays as large as the largest restore or import.
+    await driver('PRAGMA journal_size_limit = 4194304', []);
     // A limit in KiB. The default of 2 MB is smaller than the indexes of a large card collection.
     await driver('PRAGMA cache_size = -64000', []);
     await driver('PRAGMA foreign_keys = ON', []);
