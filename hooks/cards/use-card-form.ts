@@ -36,6 +36,10 @@ function useDuplicateCard({ id, deckId, front }: EditableCard): CardSides | null
   return debouncedFront === front ? (data ?? null) : null;
 }
 
+function removePrefix(text: string, prefix: string): string {
+  return text.startsWith(prefix) ? text.slice(prefix.length) : text;
+}
+
 export function useCardForm(card: EditableCard): CardForm {
   // Only the changes are state: `card` can be a cached value that a read then replaces.
   const [changes, setChanges] = useState<Partial<CardFormFields>>({});
@@ -50,15 +54,24 @@ export function useCardForm(card: EditableCard): CardForm {
     setChanges((current) => ({ ...current, ...newChanges }));
   }
 
-  const saveMutation = useDataMutation<() => void>(
-    (services) => saveCard(services, { id, ...fields }),
+  /** Keeps the text that was typed while the write was pending. */
+  function removeSavedText(saved: CardSides): void {
+    setChanges((current) => ({
+      ...current,
+      front: removePrefix(current.front ?? '', saved.front),
+      back: removePrefix(current.back ?? '', saved.back),
+    }));
+  }
+
+  const saveMutation = useDataMutation<{ saved: CardFormFields; onSaved: () => void }>(
+    (services, { saved }) => saveCard(services, { id, ...saved }),
     {
       failureMessage: 'Couldn’t save the card.',
-      onSuccess: (_, onSaved) => {
+      onSuccess: (_, { saved, onSaved }) => {
         if (isMoved) displayToast({ message: 'Card moved' });
         if (isNew) {
-          displayToast({ message: fields.addsReverse ? '2 cards added' : 'Card added' });
-          updateFields({ front: '', back: '' });
+          displayToast({ message: saved.addsReverse ? '2 cards added' : 'Card added' });
+          removeSavedText(saved);
           setWasSubmitted(false);
         }
         onSaved();
@@ -70,7 +83,7 @@ export function useCardForm(card: EditableCard): CardForm {
     setWasSubmitted(true);
     if (errors.front !== null) return 'front';
     if (errors.back !== null) return 'back';
-    saveMutation.mutate(onSaved);
+    saveMutation.mutate({ saved: fields, onSaved });
     return null;
   }
 

@@ -44,6 +44,17 @@ describe('while a new card is being saved', () => {
     expect(await readRows(services, cards)).toHaveLength(1);
   });
 
+  test('text that is typed for the next card is kept', async () => {
+    const releaseStatements = holdStatements(services, WRITE_PATTERN);
+    await pressControl('Save and add another');
+    await enterText('Front', 'solluna');
+
+    await releaseStatements();
+
+    expect(screen.getByLabelText('Front')).toHaveDisplayValue('luna');
+    expect(screen.getByLabelText('Back')).toHaveDisplayValue('');
+  });
+
   test('Close closes only the form, without a question', async () => {
     await pressDuringWrite('Save', 'Close');
 
