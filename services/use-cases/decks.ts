@@ -1,4 +1,3 @@
-import { yieldToEventLoop } from '@/lib/async/yield-to-event-loop';
 import { type DeckFields, validateDeckName } from '@/lib/cards/deck';
 import { assertValid, RuleError } from '@/lib/errors';
 import { canAddDeck, PremiumRequiredError } from '@/lib/premium/limits';
@@ -13,8 +12,10 @@ import {
 import { readIsPremium } from '@/services/storage/queries/entitlement';
 import type { Services } from '@/services/types';
 
-/** Small enough that a query behind a batch in the queue waits less than a frame. */
+/** A query waits in the queue for at most one batch. */
 export const PURGE_BATCH_SIZE = 100;
+/** Precedes each batch, so that a screen's successive queries run together. */
+const PURGE_DELAY_MS = 200;
 
 export async function assertDeckExists(connection: Connection, deckId: string): Promise<void> {
   if (!(await hasDeck(connection, deckId))) {
@@ -60,7 +61,7 @@ export function saveDeck(
 export async function purgeDeletedDecks({ database }: Services): Promise<void> {
   try {
     while ((await database.read(findDeletedDeckId)) !== null) {
-      await yieldToEventLoop();
+      await new Promise((resolve) => setTimeout(resolve, PURGE_DELAY_MS));
       await database.write((connection) => purgeDeletedDeckBatch(connection, PURGE_BATCH_SIZE));
     }
   } catch (error) {

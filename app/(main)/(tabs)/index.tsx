@@ -12,6 +12,7 @@ import { TodayFigures } from '@/components/timer/TodayFigures';
 import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
 import { QueryContent } from '@/components/ui/QueryContent';
+import { useSubjects } from '@/hooks/subjects/use-subjects';
 import { useFocusSummary } from '@/hooks/timer/use-focus-summary';
 import { useTimer, useTimerQuery } from '@/hooks/timer/use-timer';
 
@@ -19,6 +20,7 @@ export default function FocusRoute(): ReactNode {
   const timer = useTimer();
   const timerQuery = useTimerQuery();
   const summaryQuery = useFocusSummary();
+  const subjectsQuery = useSubjects();
 
   return (
     <Page
@@ -39,7 +41,8 @@ export default function FocusRoute(): ReactNode {
       <QueryContent query={timerQuery}>
         {() =>
           timer &&
-          !summaryQuery.isPending && (
+          !summaryQuery.isPending &&
+          !subjectsQuery.isPending && (
             <>
               <FocusTimer timer={timer} />
               <QueryContent query={summaryQuery}>
