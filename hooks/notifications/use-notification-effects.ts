@@ -13,6 +13,7 @@ export function useNotificationEffects(): void {
   function refreshNotifications(): void {
     void syncNotifications(services);
     notifications.dismissDelivered('timer').catch(console.error);
+    notifications.dismissDelivered('reminder').catch(console.error);
   }
 
   const refreshAtLaunch = useEffectEvent(refreshNotifications);

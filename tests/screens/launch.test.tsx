@@ -27,6 +27,15 @@ describe('launch', () => {
     expect(screen.getByText('Update Switchback')).toBeOnTheScreen();
   });
 
+  test('delivered timer and reminder notifications are dismissed, and letters are not', async () => {
+    const services = await createTestServices();
+    const dismissDelivered = jest.spyOn(services.notifications, 'dismissDelivered');
+
+    await renderApp(services);
+
+    expect(dismissDelivered.mock.calls).toEqual([['timer'], ['reminder']]);
+  });
+
   test('the splash screen is hidden once the app has loaded', async () => {
     const services = await createTestServices();
     const hideSplashSpy = jest.spyOn(services.display, 'hideSplash');
