@@ -1,6 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 
+import { AddCardsButton } from '@/components/cards/AddCardsButton';
 import { CardList } from '@/components/cards/CardList';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -48,6 +49,7 @@ export default function SearchRoute(): ReactNode {
                 : 'Check the spelling, or try fewer words.'
             }
           >
+            {query === '' && <AddCardsButton deckId={deckId} />}
             {isSingleDeck && (
               <ActionButton
                 label="Search all decks"

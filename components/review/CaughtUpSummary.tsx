@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
+import { AddCardsButton } from '@/components/cards/AddCardsButton';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
@@ -27,6 +28,7 @@ export function CaughtUpSummary({ session, onReviewLaterCards }: Props): ReactNo
   const { latestEntries, rememberedCount, missedCount } = summarizeReview(session.history);
   const unlistedCount = latestEntries.length - MAX_LISTED_CARD_COUNT;
   const hasAnswers = latestEntries.length > 0;
+  const isEmpty = nextDueAt === null;
   const figures = [
     { value: formatNumber(latestEntries.length), label: 'reviewed' },
     { value: formatNumber(rememberedCount), label: 'remembered' },
@@ -39,13 +41,14 @@ export function CaughtUpSummary({ session, onReviewLaterCards }: Props): ReactNo
         picture={<IconTile icon={Check} tint={colors.success} size={80} />}
         title="All caught up"
         message={
-          nextDueAt === null
+          isEmpty
             ? 'There are no cards here yet.'
             : `Your next card is due ${formatDueTime(nextDueAt, today, locale.uses24HourClock())}.`
         }
         figures={hasAnswers ? figures : undefined}
       >
-        <ActionButton label="Done" onPress={goBack} />
+        {isEmpty && <AddCardsButton deckId={session.scope.deckId} />}
+        <ActionButton label="Done" variant={isEmpty ? 'secondary' : 'primary'} onPress={goBack} />
         {laterTodayCount > 0 && (
           <ActionButton
             label={`Review ${formatNumber(laterTodayCount)} due later today`}
