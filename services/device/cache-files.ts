@@ -17,7 +17,7 @@ export function createExportCacheFile(fileName: string): File {
 }
 
 /** An empty file in place of the previous picked file. */
-export function createPickedCacheFile(): File {
+export function createSelectedCacheFile(): File {
   return createCacheFile(PICKED_DIRECTORY_NAME, 'file');
 }
 

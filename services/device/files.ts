@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import type { Files, SelectedFile } from '@/services/interfaces/files';
 
-import { createExportCacheFile, createPickedCacheFile, deleteCacheFiles } from './cache-files';
+import { createExportCacheFile, createSelectedCacheFile, deleteCacheFiles } from './cache-files';
 
 // iOS returns a temporary copy; Android returns a `content://` URI of the user's own file.
 const IS_PICKED_FILE_A_COPY = Platform.OS === 'ios';
@@ -11,7 +11,7 @@ const IS_PICKED_FILE_A_COPY = Platform.OS === 'ios';
 // Android's `name` is the end of a document id, such as `primary:Verbs.csv`, `msf:1042` or `17`.
 const DOCUMENT_NAME_PATTERN = /[^:]+\.\w{1,5}$/;
 
-function getPickedFileName({ name }: File): string | undefined {
+function getSelectedFileName({ name }: File): string | undefined {
   return Platform.OS === 'android' ? DOCUMENT_NAME_PATTERN.exec(name)?.[0] : name;
 }
 
@@ -29,8 +29,8 @@ function accessFile<Result>(
 }
 
 /** Puts a picked file where it can be read at any offset and where `clearCache` deletes it. */
-async function cachePickedFile(file: File): Promise<File> {
-  const cachedFile = createPickedCacheFile();
+async function cacheSelectedFile(file: File): Promise<File> {
+  const cachedFile = createSelectedCacheFile();
   if (IS_PICKED_FILE_A_COPY) {
     await file.move(cachedFile, { overwrite: true });
     return cachedFile;
@@ -41,17 +41,17 @@ async function cachePickedFile(file: File): Promise<File> {
   return cachedFile;
 }
 
-async function openPickedFile(file: File): Promise<SelectedFile> {
-  const name = getPickedFileName(file);
+async function openSelectedFile(file: File): Promise<SelectedFile> {
+  const name = getSelectedFileName(file);
   const { size } = file;
   // Android reports an unknown size as 0. With a known size the copy waits for the first read, so
   // that an oversized file is refused at once.
-  let cachedFile = IS_PICKED_FILE_A_COPY || !size ? await cachePickedFile(file) : null;
+  let cachedFile = IS_PICKED_FILE_A_COPY || !size ? await cacheSelectedFile(file) : null;
   return {
     name,
     byteCount: cachedFile?.size ?? size,
     readBytes: async (offset, byteCount) => {
-      cachedFile ??= await cachePickedFile(file);
+      cachedFile ??= await cacheSelectedFile(file);
       return accessFile(cachedFile, FileMode.ReadOnly, (handle) => {
         handle.offset = offset;
         return handle.readBytes(byteCount);
@@ -64,7 +64,7 @@ export const deviceFiles: Files = {
   pickFile: async () => {
     // Providers label text and zip files inconsistently, so callers check the content instead.
     const { result: file } = await File.pickFileAsync({ mimeTypes: '*/*' });
-    return file === null ? null : openPickedFile(file);
+    return file === null ? null : openSelectedFile(file);
   },
   createExportFile: async (fileName) => {
     const file = createExportCacheFile(fileName);

@@ -19,7 +19,7 @@ import {
   startTimer,
 } from '@/tests/support/backup-fixtures';
 import { createTestServices } from '@/tests/support/create-test-services';
-import { createPickedFile } from '@/tests/support/fake-files';
+import { createSelectedFile } from '@/tests/support/fake-files';
 import { grantPremium } from '@/tests/support/fixtures';
 import { type FaultKind, injectWriteFault } from '@/tests/support/inject-write-fault';
 
@@ -137,7 +137,7 @@ test('backup restore that is cancelled leaves the earlier data whole', async () 
   const bytes = await createBackupBytes(await createServicesWithData('New'));
   const target = await createServicesWithData('Old');
   const earlierState = await readStoredState(target);
-  const backup = await openBackup(createPickedFile('backup.zip', bytes));
+  const backup = await openBackup(createSelectedFile('backup.zip', bytes));
 
   const restore = restoreBackup(target, backup, (progress) => {
     if (progress === 1) throw new Error('Cancelled');

@@ -9,7 +9,7 @@ import {
   selectValues,
 } from '@/tests/support/backup-fixtures';
 import { createTestServices, type TestServices } from '@/tests/support/create-test-services';
-import { createPickedFile } from '@/tests/support/fake-files';
+import { createSelectedFile } from '@/tests/support/fake-files';
 import { failNextStatement } from '@/tests/support/fixtures';
 import { holdStatements } from '@/tests/support/hold-statements';
 import { openUrl } from '@/tests/support/open-url';
@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 async function chooseFile(services: TestServices, bytes: Uint8Array) {
-  services.files.setPickedFile(createPickedFile('export.zip', bytes));
+  services.files.setSelectedFile(createSelectedFile('export.zip', bytes));
   await pressControl('Choose file');
 }
 

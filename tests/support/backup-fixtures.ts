@@ -15,7 +15,7 @@ import { syncNotifications } from '@/services/use-cases/sync-notifications';
 import { updateTimer } from '@/services/use-cases/timer';
 
 import { createTestServices, type TestServices } from './create-test-services';
-import { createPickedFile } from './fake-files';
+import { createSelectedFile } from './fake-files';
 import { insertSession } from './fixtures';
 
 export async function insertWallpaper(services: TestServices, bytes: Uint8Array) {
@@ -74,7 +74,7 @@ export async function createBackupBytes(services: TestServices) {
 }
 
 export async function restoreBackupBytes(services: TestServices, bytes: Uint8Array) {
-  await restoreBackup(services, await openBackup(createPickedFile('backup.zip', bytes)));
+  await restoreBackup(services, await openBackup(createSelectedFile('backup.zip', bytes)));
 }
 
 /** Packs the backup again with the text of one entry changed or added. */

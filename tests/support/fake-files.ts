@@ -1,6 +1,6 @@
 import type { Files, SelectedFile } from '@/services/interfaces/files';
 
-export function createPickedFile(name: string, bytes: Uint8Array): SelectedFile {
+export function createSelectedFile(name: string, bytes: Uint8Array): SelectedFile {
   return {
     name,
     byteCount: bytes.length,
@@ -11,10 +11,10 @@ export function createPickedFile(name: string, bytes: Uint8Array): SelectedFile 
 
 export function createFakeFiles() {
   const exportsByUri = new Map<string, Uint8Array>();
-  let nextPickedFile: SelectedFile | null = null;
+  let nextSelectedFile: SelectedFile | null = null;
 
   const files: Files = {
-    pickFile: async () => nextPickedFile,
+    pickFile: async () => nextSelectedFile,
     createExportFile: async (fileName) => {
       const uri = `file:///cache/exports/${fileName}`;
       const chunks: Uint8Array[] = [];
@@ -35,9 +35,9 @@ export function createFakeFiles() {
     clearCache: async () => exportsByUri.clear(),
   };
 
-  function setPickedFile(file: SelectedFile | null) {
-    nextPickedFile = file;
+  function setSelectedFile(file: SelectedFile | null) {
+    nextSelectedFile = file;
   }
 
-  return { ...files, exportsByUri, setPickedFile };
+  return { ...files, exportsByUri, setSelectedFile };
 }

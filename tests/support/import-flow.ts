@@ -1,7 +1,7 @@
 import { cards } from '@/services/storage/schema/cards';
 
 import type { TestServices } from './create-test-services';
-import { createPickedFile } from './fake-files';
+import { createSelectedFile } from './fake-files';
 import { readRows } from './fixtures';
 import { enterText, pressControl, renderApp } from './render-app';
 
@@ -12,7 +12,7 @@ export async function previewText(services: TestServices, text: string, url = '/
 }
 
 export async function previewFile(services: TestServices, name: string, bytes: Uint8Array) {
-  services.files.setPickedFile(createPickedFile(name, bytes));
+  services.files.setSelectedFile(createSelectedFile(name, bytes));
   await renderApp(services, '/import');
   await pressControl('Choose a file');
 }
