@@ -211,3 +211,11 @@ test('"Export deck" opens the share sheet', async () => {
 
   expect(shareFile).toHaveBeenCalledTimes(1);
 });
+
+test('a search with no cards at all offers to import some', async () => {
+  await renderApp(await createTestServices(), '/search');
+
+  await pressControl('Import cards');
+
+  expect(getPathname()).toBe('/import');
+});

@@ -9,6 +9,7 @@ import { holdStatements } from '@/tests/support/hold-statements';
 import {
   advanceClock,
   enterText,
+  getPathname,
   pressControl,
   renderApp,
   resumeAppAt,
@@ -17,10 +18,7 @@ import {
 
 let services: TestServices;
 
-async function openReviewRoute(
-  fronts: string[],
-  { now = '2027-02-01T09:00', url = '/review' } = {},
-) {
+async function openReview(fronts: string[], { now = '2027-02-01T09:00', url = '/review' } = {}) {
   services = await createTestServices({ now });
   const deckId = await insertTestDeck(services);
   for (const front of fronts) await insertTestCard(services, deckId, front);
@@ -39,7 +37,7 @@ async function tapButton(name: string | RegExp) {
 }
 
 test('the answer is hidden until the card is tapped', async () => {
-  await openReviewRoute(['SN2']);
+  await openReview(['SN2']);
   expect(screen.queryByText('Answer to SN2')).toBeNull();
 
   fireEvent.press(screen.getByText('SN2'));
@@ -49,7 +47,7 @@ test('the answer is hidden until the card is tapped', async () => {
 });
 
 test('a double tap to reveal gives no grade', async () => {
-  await openReviewRoute(['SN2']);
+  await openReview(['SN2']);
 
   await tapButton('Show answer');
   await tapButton(/^Good/);
@@ -58,7 +56,7 @@ test('a double tap to reveal gives no grade', async () => {
 });
 
 test('Good tapped twice during a slow write grades one card', async () => {
-  await openReviewRoute(['SN2', 'E1']);
+  await openReview(['SN2', 'E1']);
   await pressControl('Show answer');
   const releaseStatements = holdStatements(services, /^COMMIT/);
 
@@ -71,7 +69,7 @@ test('Good tapped twice during a slow write grades one card', async () => {
 });
 
 test('a double tap on a grade does not reveal the next card', async () => {
-  await openReviewRoute(['SN2', 'E1']);
+  await openReview(['SN2', 'E1']);
   await pressControl('Show answer');
 
   await tapButton(/^Good/);
@@ -81,7 +79,7 @@ test('a double tap on a grade does not reveal the next card', async () => {
 });
 
 test('a grade plays a haptic', async () => {
-  await openReviewRoute(['SN2']);
+  await openReview(['SN2']);
   const playHaptic = jest.spyOn(services.haptics, 'play');
 
   await submitGrade('Good');
@@ -90,7 +88,7 @@ test('a grade plays a haptic', async () => {
 });
 
 test('Undo from "All caught up" restores the only card', async () => {
-  await openReviewRoute(['SN2']);
+  await openReview(['SN2']);
   const expectedCards = await readRows(services, cards);
   await submitGrade('Again');
 
@@ -102,7 +100,7 @@ test('Undo from "All caught up" restores the only card', async () => {
 });
 
 test('a card graded Again at 09:00 returns at 09:10 on the open screen', async () => {
-  await openReviewRoute(['SN2']);
+  await openReview(['SN2']);
   await submitGrade('Again');
   await advanceClock(9 * MINUTE_MS);
   expect(screen.getByText('All caught up')).toBeOnTheScreen();
@@ -113,7 +111,7 @@ test('a card graded Again at 09:00 returns at 09:10 on the open screen', async (
 });
 
 test('a card due at 22:00 can be reviewed from "All caught up" at 08:00', async () => {
-  await openReviewRoute(['SN2'], { now: '2027-02-01T22:00' });
+  await openReview(['SN2'], { now: '2027-02-01T22:00' });
   await submitGrade('Good');
   await resumeAppAt('2027-02-02T08:00');
   expect(screen.getByText('Your next card is due today at 22:00.')).toBeOnTheScreen();
@@ -124,7 +122,7 @@ test('a card due at 22:00 can be reviewed from "All caught up" at 08:00', async 
 });
 
 test('an edit returns to the same card, still revealed', async () => {
-  await openReviewRoute(['SN2', 'E1']);
+  await openReview(['SN2', 'E1']);
   await pressControl('Show answer');
 
   await pressControl('Edit card');
@@ -135,7 +133,7 @@ test('an edit returns to the same card, still revealed', async () => {
 });
 
 test('a card deleted during a review rejoins it on Undo', async () => {
-  await openReviewRoute(['SN2', 'E1']);
+  await openReview(['SN2', 'E1']);
   await pressControl('Edit card');
   await pressControl('Delete card');
   expect(screen.getByText('1 left')).toBeOnTheScreen();
@@ -147,7 +145,7 @@ test('a card deleted during a review rejoins it on Undo', async () => {
 });
 
 test('a failed grade is reported and keeps the card on screen', async () => {
-  await openReviewRoute(['SN2']);
+  await openReview(['SN2']);
   failNextStatement(services);
 
   await submitGrade('Good');
@@ -157,7 +155,7 @@ test('a failed grade is reported and keeps the card on screen', async () => {
 });
 
 test('a timer started on Focus keeps counting in the review that Focus opens', async () => {
-  await openReviewRoute(['SN2', 'E1'], { url: '/' });
+  await openReview(['SN2', 'E1'], { url: '/' });
   await pressControl('Start');
   await pressControl('Not now');
 
@@ -166,4 +164,13 @@ test('a timer started on Focus keeps counting in the review that Focus opens', a
 
   expect(screen.getByText('2 left')).toBeOnTheScreen();
   expect(screen.getByText('24:00')).toBeOnTheScreen();
+});
+
+test('a review of an empty deck offers to add a card', async () => {
+  services = await createTestServices();
+  await renderApp(services, `/review?deckId=${await insertTestDeck(services)}`);
+
+  await pressControl('Add card');
+
+  expect(getPathname()).toBe('/card/new');
 });
