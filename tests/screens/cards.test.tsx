@@ -9,6 +9,7 @@ import { readRows } from '@/tests/support/fixtures';
 import {
   advanceClock,
   enterText,
+  getPathname,
   pressControl,
   renderApp,
   waitForIdle,
