@@ -1,9 +1,8 @@
-import type { CardSides } from '@/lib/cards/card';
 import { findEncodingSample } from '@/lib/import/encodings';
 import { ImportError, type ImportProblem } from '@/lib/import/import-error';
 import { parseCardsInSteps } from '@/lib/import/parse-cards';
 import { assertByteCount, readExcerpt } from '@/lib/import/read-text';
-import { runStepsAsync, type TaskControls, throwIfAborted } from '@/lib/import/run-steps';
+import { runStepsAsync, type TaskControls } from '@/lib/import/run-steps';
 import {
   type CardSelection,
   listSourceDecks,
@@ -11,9 +10,8 @@ import {
   type SourceDeck,
 } from '@/lib/import/select-cards';
 import type { ParseOptions, ParseResult } from '@/lib/import/types';
-import type { Database } from '@/services/interfaces/database';
 import type { SelectedFile } from '@/services/interfaces/files';
-import { readDeckSides } from '@/services/storage/queries/read-deck-sides';
+import { listCardsWithFronts } from '@/services/storage/queries/cards';
 import type { Services } from '@/services/types';
 
 /** A file, or pasted text. */
@@ -52,22 +50,6 @@ async function readSource(source: ImportInput): Promise<Uint8Array | string> {
   return source.readBytes(0, source.byteCount);
 }
 
-/** Keeps only the deck's cards that share a front with `parsedCards`. */
-async function listCandidateDuplicates(
-  database: Database,
-  deckId: string,
-  parsedCards: CardSides[],
-  signal: AbortSignal | undefined,
-): Promise<CardSides[]> {
-  const fronts = new Set(parsedCards.map(({ front }) => front));
-  const candidates: CardSides[] = [];
-  await readDeckSides(database, deckId, (page) => {
-    throwIfAborted(signal);
-    candidates.push(...page.filter(({ front }) => fronts.has(front)));
-  });
-  return candidates;
-}
-
 /** Works out what an import would add and skip, or why it cannot run. Saves nothing. */
 export async function previewImport(
   { database }: Services,
@@ -90,8 +72,11 @@ export async function previewImport(
       signal,
       onProgress: (progress) => onProgress?.(progress * PARSE_SHARE),
     });
+    const fronts = result.cards.map(({ front }) => front);
     const existingCards =
-      deckId === null ? [] : await listCandidateDuplicates(database, deckId, result.cards, signal);
+      deckId === null
+        ? []
+        : await database.read((connection) => listCardsWithFronts(connection, deckId, fronts));
     const selection = await runStepsAsync(selectNewCards(result, existingCards, deckNames), {
       signal,
       onProgress: (progress) => onProgress?.(PARSE_SHARE + progress * (1 - PARSE_SHARE)),

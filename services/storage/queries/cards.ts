@@ -82,6 +82,20 @@ export async function findCardWithFront(
   return candidates.find((card) => card.front.normalize().toLowerCase() === frontKey) ?? null;
 }
 
+/** The cards of the deck whose front is exactly one of `fronts`. */
+export function listCardsWithFronts(
+  connection: Connection,
+  deckId: string,
+  fronts: string[],
+): Promise<CardSides[]> {
+  const hasListedFront = sql`${cards.front} in (select value from json_each(${JSON.stringify(fronts)}))`;
+  return connection
+    .select({ front: cards.front, back: cards.back })
+    .from(cards)
+    .where(and(eq(cards.deckId, deckId), hasListedFront))
+    .orderBy(cards.position);
+}
+
 export async function updateCardFields(
   connection: Connection,
   cardId: string,
