@@ -87,3 +87,11 @@ test('no decks, then the longest text', async ({ page }) => {
   await pressControl(page, 'Back');
   await captureScreen(page, 'cards-tab-longest');
 });
+
+test('search and review with no cards', async ({ page }) => {
+  await openEmptyApp(page, '/search');
+  await captureScreen(page, 'cards-search-no-cards');
+
+  await openApp(page, '/review');
+  await captureScreen(page, 'review-no-cards');
+});

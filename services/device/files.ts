@@ -6,7 +6,7 @@ import type { Files, SelectedFile } from '@/services/interfaces/files';
 import { createExportCacheFile, createSelectedCacheFile, deleteCacheFiles } from './cache-files';
 
 // iOS returns a temporary copy; Android returns a `content://` URI of the user's own file.
-const IS_PICKED_FILE_A_COPY = Platform.OS === 'ios';
+const IS_SELECTED_FILE_A_COPY = Platform.OS === 'ios';
 
 // Android's `name` is the end of a document id, such as `primary:Verbs.csv`, `msf:1042` or `17`.
 const DOCUMENT_NAME_PATTERN = /[^:]+\.\w{1,5}$/;
@@ -31,7 +31,7 @@ function accessFile<Result>(
 /** Puts a picked file where it can be read at any offset and where `clearCache` deletes it. */
 async function cacheSelectedFile(file: File): Promise<File> {
   const cachedFile = createSelectedCacheFile();
-  if (IS_PICKED_FILE_A_COPY) {
+  if (IS_SELECTED_FILE_A_COPY) {
     await file.move(cachedFile, { overwrite: true });
     return cachedFile;
   }
@@ -46,7 +46,7 @@ async function openSelectedFile(file: File): Promise<SelectedFile> {
   const { size } = file;
   // Android reports an unknown size as 0. With a known size the copy waits for the first read, so
   // that an oversized file is refused at once.
-  let cachedFile = IS_PICKED_FILE_A_COPY || !size ? await cacheSelectedFile(file) : null;
+  let cachedFile = IS_SELECTED_FILE_A_COPY || !size ? await cacheSelectedFile(file) : null;
   return {
     name,
     byteCount: cachedFile?.size ?? size,
