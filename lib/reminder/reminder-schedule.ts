@@ -1,4 +1,5 @@
 import type { PlannedNotification } from '@/lib/notifications/planned-notification';
+import { getWeekdayIndex } from '@/lib/stats/periods';
 import { DAYS_PER_WEEK } from '@/lib/time/calendar-month';
 import { formatTimeOfDay } from '@/lib/time/format-time';
 import { addCalendarDays, type LocalDate, toLocalDate, toTimestamp } from '@/lib/time/local-date';
@@ -6,6 +7,7 @@ import { addCalendarDays, type LocalDate, toLocalDate, toTimestamp } from '@/lib
 import type { ReminderTime } from './reminder-preference';
 
 const SINGLE_REMINDER_WEEK_COUNT = 9;
+const SUNDAY = 0;
 
 export const REMINDER_TEXT = {
   title: 'Time to study',
@@ -27,10 +29,6 @@ export function formatReminderHour(hour: number, uses24HourClock: boolean): stri
   return formatReminderTime({ hour, minute: 0 }, uses24HourClock).replace(':00', '');
 }
 
-function getWeekday(date: LocalDate): number {
-  return new Date(date).getUTCDay();
-}
-
 /**
  * One weekly reminder for each weekday, in chronological order. A repeating trigger cannot skip a
  * date, so the weekday of any upcoming date in `studyDates` gets single reminders instead.
@@ -45,10 +43,12 @@ export function createReminderNotifications(
   const dates = Array.from({ length: SINGLE_REMINDER_WEEK_COUNT * DAYS_PER_WEEK }, (_, index) =>
     addCalendarDays(firstDate, index),
   );
-  const studyWeekdays = dates.filter((date) => studyDates.includes(date)).map(getWeekday);
+  const studyWeekdays = dates
+    .filter((date) => studyDates.includes(date))
+    .map((date) => getWeekdayIndex(date, SUNDAY));
 
   return dates.flatMap((date, index) => {
-    const weekday = getWeekday(date);
+    const weekday = getWeekdayIndex(date, SUNDAY);
     const isWeekly = !studyWeekdays.includes(weekday);
     if (isWeekly ? index >= DAYS_PER_WEEK : studyDates.includes(date)) return [];
     const fireAt = toTimestamp(date, hour, minute);
